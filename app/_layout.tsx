@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+import { ThemedStack } from '@/components/shell/ThemedStack';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppProviders>
+      <ThemedStack>
+        <Stack.Screen name="(tabs)" />
+      </ThemedStack>
+    </AppProviders>
+  );
+}

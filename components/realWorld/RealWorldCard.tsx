@@ -1,0 +1,85 @@
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, CardSection, Divider } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import type { SolvedBranch } from '@/models/circuit/calculateBranch';
+import { getBranchName } from '@/models/circuit/getBranchName';
+import { checkRealWorld, type ResistorChoice } from '@/models/realWorld/checkRealWorld';
+import type { BranchContext } from '@/models/realWorld/solveCorner';
+import { formatRunTime } from '@/models/supply/formatRunTime';
+import { formatQuantity } from '@/utils/formatQuantity';
+
+import { BranchCheck } from './BranchCheck';
+
+const TITLE = 'Real-world check';
+
+function RunTimeSection({
+  capacityMah,
+  currentAmps,
+}: {
+  capacityMah: number;
+  currentAmps: number;
+}): ReactNode {
+  return (
+    <CardSection accessible style={styles.runTime}>
+      <IconTile icon={BatteryMedium} />
+      <View style={styles.runTimeText}>
+        <Text variant="rowTitle" testID="run-time">
+          {formatRunTime(capacityMah, currentAmps)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          Estimated run time: {capacityMah} mAh at {formatQuantity(currentAmps, 'A')}
+        </Text>
+      </View>
+    </CardSection>
+  );
+}
+
+interface RealWorldCardProps extends Omit<BranchContext, 'branch'> {
+  onTryResistor: (branch: SolvedBranch, resistor: ResistorChoice) => void;
+}
+
+/** The real-world check of every solved branch, and a battery's run time. */
+export function RealWorldCard({ circuit, led, preset, onTryResistor }: RealWorldCardProps): ReactNode {
+  const hasSeveralBranches = circuit.branches.length > 1;
+  return (
+    <Card isFlush testID="real-world-check">
+      {hasSeveralBranches && (
+        <CardSection>
+          <Text role="heading" variant="section">
+            {TITLE}
+          </Text>
+        </CardSection>
+      )}
+      {circuit.solvedBranches.map((branch, index) => {
+        const context = { branch, circuit, led, preset };
+        return (
+          <Fragment key={index}>
+            {hasSeveralBranches && <Divider />}
+            <BranchCheck
+              title={hasSeveralBranches ? getBranchName(branch.inputs) : TITLE}
+              context={context}
+              check={checkRealWorld(context)}
+              onTryResistor={(resistor) => onTryResistor(branch, resistor)}
+            />
+          </Fragment>
+        );
+      })}
+      {preset?.capacityMah !== undefined && (
+        <>
+          <Divider />
+          <RunTimeSection capacityMah={preset.capacityMah} currentAmps={circuit.totalCurrentAmps} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  runTime: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  runTimeText: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { memo, useId, type ReactNode } from 'react';
+import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import { BAND_COLORS, RESISTOR_BODY_COLORS, type BandColor } from '@/constants/bandColors';
+
+// The body is drawn 100 units long and centred on the origin. Both ends are wider than the middle.
+const BODY_LENGTH = 100;
+const END_HEIGHT = 34;
+const MIDDLE_HEIGHT = 28;
+const BAND_WIDTH = 7.5;
+const BODY_PATH =
+  'M-50-5Q-50-17-38-17H-28C-23-17-23-14-18.5-14H18.5C23-14 23-17 28-17H38Q50-17 50-5V5Q50 17 38 17H28C23 17 23 14 18.5 14H-18.5C-23 14-23 17-28 17H-38Q-50 17-50 5Z';
+
+// The first and the tolerance band lie on the flat part of the ends, the others on the flat middle.
+const FOUR_BAND_CENTERS = [-32.5, -14, 2, 32.5];
+const FIVE_BAND_CENTERS = [-32.5, -14.7, -2.2, 10.3, 32.5];
+
+export const RESISTOR_HEIGHT_RATIO = END_HEIGHT / BODY_LENGTH;
+
+interface ResistorShapeProps {
+  /** Four or five colours, or none for an unmarked body. */
+  bandColors: readonly BandColor[];
+  centerX: number;
+  centerY: number;
+  length: number;
+}
+
+/** A resistor's body without leads, for use inside an Svg. */
+export const ResistorShape = memo(function ResistorShape({
+  bandColors,
+  centerX,
+  centerY,
+  length,
+}: ResistorShapeProps): ReactNode {
+  const shadingId = useId();
+  const isFiveBand = bandColors.length === 5;
+  const bandCenters = isFiveBand ? FIVE_BAND_CENTERS : FOUR_BAND_CENTERS;
+  return (
+    <G transform={`translate(${centerX} ${centerY}) scale(${length / BODY_LENGTH})`}>
+      <Defs>
+        <LinearGradient id={shadingId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset={0} stopColor="#FFFFFF" stopOpacity={0.15} />
+          <Stop offset={0.2} stopColor="#FFFFFF" stopOpacity={0.4} />
+          <Stop offset={0.45} stopColor="#FFFFFF" stopOpacity={0} />
+          <Stop offset={0.55} stopColor="#000000" stopOpacity={0} />
+          <Stop offset={1} stopColor="#000000" stopOpacity={0.32} />
+        </LinearGradient>
+      </Defs>
+      <Path d={BODY_PATH} fill={isFiveBand ? RESISTOR_BODY_COLORS.fiveBand : RESISTOR_BODY_COLORS.fourBand} />
+      {bandCenters.map((bandCenter, index) => {
+        const color = bandColors[index];
+        const height = index === 0 || index === bandCenters.length - 1 ? END_HEIGHT : MIDDLE_HEIGHT;
+        return (
+          color && (
+            <Rect
+              key={bandCenter}
+              x={bandCenter - BAND_WIDTH / 2}
+              y={-height / 2}
+              width={BAND_WIDTH}
+              height={height}
+              fill={BAND_COLORS[color].hex}
+            />
+          )
+        );
+      })}
+      <Path d={BODY_PATH} fill={`url(#${shadingId})`} />
+    </G>
+  );
+});
