@@ -16,6 +16,8 @@ export default function RootLayout(): ReactNode {
     <AppProviders>
       <ThemedStack>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="led-picker" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="led-editor" options={{ presentation: 'fullScreenModal' }} />
       </ThemedStack>
     </AppProviders>
   );

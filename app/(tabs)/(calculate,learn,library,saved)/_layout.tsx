@@ -4,4 +4,7 @@ export { ThemedStack as default } from '@/components/shell/ThemedStack';
 
 export const unstable_settings = {
   calculate: { anchor: 'index' },
+  learn: { anchor: 'learn/index' },
+  library: { anchor: 'library/index' },
+  saved: { anchor: 'saved' },
 };
