@@ -1,89 +1,71 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES, SPACING, TEXT_STYLES } from '@/constants/theme';
-import { useContentWidth } from '@/hooks/useContentWidth';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Button } from './Button';
+import { buildOptionActions, OptionMenu, type OptionMenuHandle, type OptionMenuProps } from './OptionMenu';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-export interface SelectOption<Value> {
-  value: Value;
-  title: string;
-  subtitle?: string;
-}
+export type { SelectOption } from './OptionMenu';
 
-interface SelectProps<Value> {
-  /** The accessibility label. */
-  label: string;
-  options: SelectOption<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-  testID?: string;
-}
-
-/** A dropdown. It opens its own Modal, so never put it inside a Dialog or Sheet. */
-export function Select<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
+/** A field that shows the selected option and opens an OptionMenu. */
+export function Select<Value>({
   testID,
-}: SelectProps<Value>): ReactNode {
+  ...menuProps
+}: OptionMenuProps<Value> & { testID?: string }): ReactNode {
   const colors = useTheme();
-  const menuWidth = Math.min(useContentWidth(), 360);
-  const selectedTitle = options.find((option) => option.value === value)?.title;
+  const menuRef = useRef<OptionMenuHandle>(null);
+  const selectedTitle = menuProps.options.find(({ value }) => value === menuProps.value)?.title;
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    menuRef.current?.open();
+  }
+
   return (
-    <Dropdown
-      testID={testID}
-      // The anchored mode is misplaced on edge-to-edge Android.
-      mode="modal"
-      accessibilityLabel={`${label}, ${selectedTitle}`}
-      itemAccessibilityLabelField="title"
-      data={options}
-      labelField="title"
-      valueField="value"
-      value={value}
-      autoScroll={false}
-      onChange={(option: SelectOption<Value>) => onChange(option.value)}
-      backgroundColor={colors.backdrop}
-      activeColor={colors.accentSurface}
-      style={[styles.field, { backgroundColor: colors.inputBackground }]}
-      selectedTextStyle={[TEXT_STYLES.rowTitle, { color: colors.textPrimary }]}
-      containerStyle={[
-        styles.menu,
-        { width: menuWidth, backgroundColor: colors.surface, borderColor: colors.border },
-      ]}
-      renderRightIcon={() => <ChevronDown size={20} color={colors.textSecondary} />}
-      renderItem={(option: SelectOption<Value>, isSelected) => (
-        <View style={styles.option}>
-          <View style={styles.optionText}>
-            <Text variant="rowTitle">{option.title}</Text>
-            {option.subtitle !== undefined && (
-              <Text variant="caption" color="textSecondary">
-                {option.subtitle}
-              </Text>
-            )}
-          </View>
-          {isSelected && <Check size={20} color={colors.accent} />}
-        </View>
-      )}
-    />
+    <View>
+      <Touchable
+        testID={testID}
+        label={`${menuProps.label}, ${selectedTitle}`}
+        onPress={openMenu}
+        style={[styles.field, { backgroundColor: colors.inputBackground }]}
+        {...buildOptionActions(menuProps)}
+      >
+        <Text variant="rowTitle" style={styles.title}>
+          {selectedTitle}
+        </Text>
+        <ChevronDown size={20} color={colors.textSecondary} />
+      </Touchable>
+      <OptionMenu ref={menuRef} {...menuProps} />
+    </View>
+  );
+}
+
+/** A button that opens an OptionMenu. */
+export function SelectButton<Value>({
+  title,
+  ...menuProps
+}: OptionMenuProps<Value> & { title: string }): ReactNode {
+  const menuRef = useRef<OptionMenuHandle>(null);
+  return (
+    <View>
+      <Button title={title} onPress={() => menuRef.current?.open()} {...buildOptionActions(menuProps)} />
+      <OptionMenu ref={menuRef} {...menuProps} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: SIZES.input, paddingHorizontal: SPACING.gap, borderRadius: RADII.input },
-  menu: { borderRadius: RADII.card, borderWidth: 1, overflow: 'hidden' },
-  option: {
+  field: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 52,
-    paddingHorizontal: SPACING.screen,
-    paddingVertical: 10,
+    minHeight: SIZES.input,
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADII.input,
   },
-  optionText: { flex: 1 },
+  title: { flex: 1 },
 });
