@@ -1,37 +1,52 @@
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { CircuitType } from '@/constants/circuitTypes';
+import { summarizeRatings } from '@/models/led/describeLed';
 import type { Led } from '@/models/led/ledSchema';
+import type { PickerTarget } from '@/models/led/pickerTarget';
+import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
+
+import { LedThumbnail } from './LedThumbnail';
+
+// With less room for the text, the button wraps onto its own line.
+const MIN_TEXT_WIDTH = 100;
 
 interface PickedLedRowProps {
   led: Led | null;
   /** What the picker applies the pick to. */
-  target: CircuitType | 'graph';
+  target: PickerTarget;
 }
 
 /** The picked LED and the button that opens the picker. */
 export const PickedLedRow = memo(function PickedLedRow({ led, target }: PickedLedRowProps): ReactNode {
   const router = useRouter();
+  const { fontScale } = useWindowDimensions();
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    router.navigate({ pathname: '/led-picker', params: { target } });
+  }
+
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
-        <Text variant="rowTitle">{led?.name ?? 'Any LED'}</Text>
+      <LedThumbnail led={led} />
+      <View accessible testID="picked-led" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {led?.name ?? 'Any LED'}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {led ? protectUnitSpaces(summarizeRatings(led)) : 'Need its values?'}
+        </Text>
       </View>
-      <Button
-        title="Pick LED"
-        variant="secondary"
-        size="pill"
-        onPress={() => router.navigate({ pathname: '/led-picker', params: { target } })}
-      />
+      <Button title="Pick LED" variant="secondary" size="pill" onPress={openPicker} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
