@@ -1,0 +1,99 @@
+import { listTicks, type Tick } from './axisLabels';
+import type { ChartGuide, ChartMarker, ChartSeries, ChartSpec, Domain, Size } from './chartTypes';
+import { clipPolyline } from './polyline';
+import {
+  calculateVisibleDomain,
+  isInDomain,
+  isInRange,
+  projectPoint,
+  projectValue,
+  type Projection,
+} from './projection';
+import type { Viewport } from './viewport';
+
+// The height of a guide's label.
+const MIN_GUIDE_SPACING = 20;
+
+export interface GuideLine extends ChartGuide {
+  position: number;
+}
+
+interface ShadedRegion {
+  kind: ChartGuide['kind'];
+  rect: { x: number; y: number; width: number; height: number };
+}
+
+/** The visible parts of a chart, in plot coordinates. */
+export interface ChartLayout extends Projection {
+  xTicks: Tick[];
+  yTicks: Tick[];
+  lines: { series: ChartSeries; path: string }[];
+  guideLines: GuideLine[];
+  shadedRegions: ShadedRegion[];
+  markers: ChartMarker[];
+}
+
+function buildSeriesPath(series: ChartSeries, projection: Projection): string {
+  const { domain } = projection;
+  return clipPolyline(series.samplePoints(domain), domain)
+    .map((point, index) => {
+      const { x, y } = projectPoint(point, projection);
+      return `${index === 0 ? 'M' : 'L'}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+    })
+    .join('');
+}
+
+function listGuideLines(guides: readonly ChartGuide[], projection: Projection): GuideLine[] {
+  const lines: GuideLine[] = [];
+  for (const guide of guides) {
+    const position = projectValue(guide.value, guide.axis, projection);
+    const hasCollision = lines.some(
+      (line) => line.axis === guide.axis && Math.abs(line.position - position) < MIN_GUIDE_SPACING,
+    );
+    if (!hasCollision && isInRange(guide.value, projection.domain[guide.axis])) {
+      lines.push({ ...guide, position });
+    }
+  }
+  return lines;
+}
+
+function listShadedRegions(guides: readonly ChartGuide[], projection: Projection): ShadedRegion[] {
+  return guides.flatMap(({ kind, axis, value }) => {
+    if (kind === 'rating') return [];
+    const { min, max } = projection.domain[axis];
+    const range =
+      kind === 'maximum' ? { min: Math.max(min, value), max } : { min, max: Math.min(max, value) };
+    if (range.min >= range.max) return [];
+
+    const { x, y }: Domain = { ...projection.domain, [axis]: range };
+    const topLeft = projectPoint({ x: x.min, y: y.max }, projection);
+    const bottomRight = projectPoint({ x: x.max, y: y.min }, projection);
+    return {
+      kind,
+      rect: { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y },
+    };
+  });
+}
+
+/** Drops the markers outside the projection's domain and converts the others to plot coordinates. */
+export function projectMarkers(markers: readonly ChartMarker[], projection: Projection): ChartMarker[] {
+  return markers
+    .filter((marker) => isInDomain(marker, projection.domain))
+    .map((marker) => ({ ...marker, ...projectPoint(marker, projection) }));
+}
+
+/** Does all the calculation of one viewport update: ticks, sampling, clipping and path strings. */
+export function buildChartLayout(spec: ChartSpec, viewport: Viewport, plotSize: Size): ChartLayout {
+  const projection = { domain: calculateVisibleDomain(spec, viewport), plotSize };
+  return {
+    ...projection,
+    xTicks: listTicks(spec.xAxis, 'x', projection),
+    yTicks: listTicks(spec.yAxis, 'y', projection),
+    lines: spec.series
+      .map((series) => ({ series, path: buildSeriesPath(series, projection) }))
+      .filter(({ path }) => path !== ''),
+    guideLines: listGuideLines(spec.guides, projection),
+    shadedRegions: listShadedRegions(spec.guides, projection),
+    markers: projectMarkers(spec.markers, projection),
+  };
+}

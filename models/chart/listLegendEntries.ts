@@ -1,0 +1,17 @@
+import { CHART_COLORS } from '@/constants/chart';
+
+import type { ChartSpec, LineAppearance } from './chartTypes';
+
+/** Lists each series name, then each column name. A chart with one series needs no legend. */
+export function listLegendEntries({ series }: ChartSpec): [name: string, appearance: LineAppearance][] {
+  if (series.length === 1) return [];
+
+  const appearancesByName = new Map<string, LineAppearance>();
+  for (const { name, columnName, color, isDashed } of series) {
+    appearancesByName.set(name, { color, isDashed: isDashed && columnName === undefined });
+  }
+  for (const { columnName, isDashed } of series) {
+    if (columnName) appearancesByName.set(columnName, { color: CHART_COLORS.companionLine, isDashed });
+  }
+  return [...appearancesByName];
+}
