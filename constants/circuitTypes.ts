@@ -14,6 +14,15 @@ export const CIRCUIT_LABELS: Record<CircuitType, { name: string; title: string; 
   array: { name: 'Array', title: 'Plan an array', summary: 'Best wiring for any number of LEDs' },
 };
 
+export const CIRCUIT_ROUTES: Record<CircuitType, string> = {
+  single: '/calculator/single',
+  series: '/calculator/series',
+  parallel: '/calculator/parallel',
+  matrix: '/calculator/matrix',
+  rgb: '/calculator/rgb',
+  array: '/planner',
+};
+
 export const PARALLEL_MODES = ['perLed', 'shared'] as const;
 export type ParallelMode = (typeof PARALLEL_MODES)[number];
 

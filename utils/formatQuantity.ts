@@ -8,8 +8,11 @@ const SI_PREFIXES = [
   { symbol: 'µ', factor: 1e-6 },
 ];
 
+// Rounds decimal ties up: 0.01875 is stored as 0.018749999999999999, which toPrecision would round down.
+const TIE_BIAS = 1 + 1e-13;
+
 export function roundToSignificantDigits(value: number, significantDigits: number): number {
-  return Number(value.toPrecision(significantDigits));
+  return Number((value * TIE_BIAS).toPrecision(significantDigits));
 }
 
 /** Formats without trailing zeros or a thousands separator: `17.6`, `1200`. */

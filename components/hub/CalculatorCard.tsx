@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { SplitRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { CIRCUIT_LABELS, type CalculatorType } from '@/constants/circuitTypes';
+import { CIRCUIT_LABELS, CIRCUIT_ROUTES, type CalculatorType } from '@/constants/circuitTypes';
 import { SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
@@ -46,7 +46,7 @@ export function CalculatorCard({ type, width, isFeatured = false }: CalculatorCa
   return (
     <Touchable
       label={`${name}, ${summary}${isLastUsed ? ', last used' : ''}`}
-      onPress={() => router.navigate(`/calculator/${type}`)}
+      onPress={() => router.navigate(CIRCUIT_ROUTES[type])}
       style={{ width }}
     >
       <Card isFlush style={styles.card}>

@@ -46,6 +46,15 @@ interface RealWorldCardProps extends Omit<BranchContext, 'branch'> {
 /** The real-world check of every solved branch, and a battery's run time. */
 export function RealWorldCard({ circuit, led, preset, onTryResistor }: RealWorldCardProps): ReactNode {
   const hasSeveralBranches = circuit.branches.length > 1;
+  const branchChecks = circuit.solvedBranches.map((branch) => {
+    const context = { branch, circuit, led, preset };
+    return { branch, context, check: checkRealWorld(context) };
+  });
+  const expectedTotalAmps = branchChecks.reduce(
+    (sum, { branch, check }) => sum + branch.inputs.stringCount * check.expected.currentAmps,
+    0,
+  );
+
   return (
     <Card isFlush testID="real-world-check">
       {hasSeveralBranches && (
@@ -55,24 +64,21 @@ export function RealWorldCard({ circuit, led, preset, onTryResistor }: RealWorld
           </Text>
         </CardSection>
       )}
-      {circuit.solvedBranches.map((branch, index) => {
-        const context = { branch, circuit, led, preset };
-        return (
-          <Fragment key={index}>
-            {hasSeveralBranches && <Divider />}
-            <BranchCheck
-              title={hasSeveralBranches ? getBranchName(branch.inputs) : TITLE}
-              context={context}
-              check={checkRealWorld(context)}
-              onTryResistor={(resistor) => onTryResistor(branch, resistor)}
-            />
-          </Fragment>
-        );
-      })}
+      {branchChecks.map(({ branch, context, check }, index) => (
+        <Fragment key={index}>
+          {hasSeveralBranches && <Divider />}
+          <BranchCheck
+            title={hasSeveralBranches ? getBranchName(branch.inputs) : TITLE}
+            context={context}
+            check={check}
+            onTryResistor={(resistor) => onTryResistor(branch, resistor)}
+          />
+        </Fragment>
+      ))}
       {preset?.capacityMah !== undefined && (
         <>
           <Divider />
-          <RunTimeSection capacityMah={preset.capacityMah} currentAmps={circuit.totalCurrentAmps} />
+          <RunTimeSection capacityMah={preset.capacityMah} currentAmps={expectedTotalAmps} />
         </>
       )}
     </Card>

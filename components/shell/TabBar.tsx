@@ -34,7 +34,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             function selectTab(): void {
               // The selected tab's stack handles this event by returning to its root screen.
               const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+              if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);
             }
 
             return (

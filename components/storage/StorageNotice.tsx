@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import type { StorageKey } from '@/constants/storageKeys';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { describeStorageProblem } from '@/models/persistence/describeStorageProblem';
@@ -10,7 +10,13 @@ import { saveStoredState } from '@/models/store/saveStoredState';
 import { selectReadStatus } from '@/models/store/selectors';
 
 /** Reports a failed read or write of `storageKey`, with Retry for a write. Renders nothing otherwise. */
-export function StorageNotice({ storageKey }: { storageKey: StorageKey }): ReactNode {
+export function StorageNotice({
+  storageKey,
+  style,
+}: {
+  storageKey: StorageKey;
+  style?: NoticeProps['style'];
+}): ReactNode {
   const dispatch = useAppDispatch();
   const read = useAppSelector((state) => selectReadStatus(state, storageKey));
   const write = useAppSelector((state) => state.storageStatus[storageKey].write);
@@ -18,7 +24,7 @@ export function StorageNotice({ storageKey }: { storageKey: StorageKey }): React
   if (problem === null) return null;
 
   return (
-    <Notice tone={problem.tone} title={problem.title} message={problem.message}>
+    <Notice {...problem} style={style}>
       {write === 'failed' && (
         <Button
           title="Retry"

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING, type ColorToken } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -31,11 +31,20 @@ export interface NoticeProps {
   isInline?: boolean;
   /** Actions below the message. */
   children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
 /** A message with an icon. Screen readers announce every tone except `info`. */
-export function Notice({ tone, title, message, isInline = false, children, testID }: NoticeProps): ReactNode {
+export function Notice({
+  tone,
+  title,
+  message,
+  isInline = false,
+  children,
+  style,
+  testID,
+}: NoticeProps): ReactNode {
   const colors = useTheme();
   const { icon: Icon, foreground, background } = TONE_STYLES[tone];
   const isAlert = tone === 'warning' || tone === 'danger';
@@ -44,7 +53,7 @@ export function Notice({ tone, title, message, isInline = false, children, testI
   return (
     <View
       testID={testID}
-      style={[styles.notice, !isInline && [styles.panel, { backgroundColor: colors[background] }]]}
+      style={[styles.notice, !isInline && [styles.panel, { backgroundColor: colors[background] }], style]}
     >
       <View style={styles.icon}>
         <Icon size={18} color={colors[foreground]} />

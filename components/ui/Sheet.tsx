@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
-    marginTop: SPACING.gap,
+    marginTop: 40,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     borderTopWidth: 1,

@@ -5,7 +5,7 @@ const FIRST_ROW_Y = 60;
 const ROW_PITCH = 38;
 const BREAK_PITCH = 30;
 /** Leaves room for one group's current label and the next group's resistor label. */
-const GROUP_PITCH = 56;
+const GROUP_PITCH = 60;
 
 /** The strings of one group that are drawn. */
 export interface GroupRows {

@@ -3,7 +3,7 @@ import { formatNumber, formatPercent, formatQuantity, formatRange } from '@/util
 import { isAtLeast } from '@/utils/isAtLeast';
 
 import type { RealWorldCheck, ResistorChoice } from './checkRealWorld';
-import { RESISTOR_TOLERANCE, type BranchContext } from './solveCorner';
+import { RESISTOR_TOLERANCE, SOURCE_OHMS_SPREAD, type BranchContext } from './solveCorner';
 
 const MAX_UNEXPLAINED_DIFFERENCE = 0.05;
 
@@ -11,8 +11,10 @@ export function describeAssumptions({ preset, circuit }: BranchContext, { die }:
   const supply = preset
     ? `Supply ${formatRange(preset.minVolts, preset.maxVolts, 'V')}`
     : `Supply exactly ${formatQuantity(circuit.supplyVolts, 'V')}`;
-  const source = preset?.sourceOhms ? ` with about ${formatNumber(preset.sourceOhms)} Ω inside` : '';
-  return `${supply}${source}, LED ${formatRange(die.minVolts, die.maxVolts, 'V')}, resistor ±${formatPercent(RESISTOR_TOLERANCE)}`;
+  const source = preset?.sourceOhms
+    ? `, source resistance ${formatRange(preset.sourceOhms / SOURCE_OHMS_SPREAD, preset.sourceOhms * SOURCE_OHMS_SPREAD, 'Ω')}`
+    : '';
+  return `${supply}, LED ${formatRange(die.minVolts, die.maxVolts, 'V')}, resistor ±${formatPercent(RESISTOR_TOLERANCE)}${source}`;
 }
 
 /** Says why the expected current differs from the formula's. Null when they agree within 5%. */

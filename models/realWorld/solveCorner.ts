@@ -13,6 +13,8 @@ import { isApproximatelyEqual } from '@/utils/isAtLeast';
 import { solveOperatingPoint, type OperatingPoint, type StringLoad } from './solveOperatingPoint';
 
 export const RESISTOR_TOLERANCE = 0.05;
+/** The source resistance may be this many times larger or smaller than the preset's. */
+export const SOURCE_OHMS_SPREAD = 2;
 
 /** One solved branch with everything that affects its real current. */
 export interface BranchContext {
@@ -34,7 +36,7 @@ const CORNERS = {
     supply: 'minVolts',
     die: 'maxVolts',
     resistorFactor: 1 + RESISTOR_TOLERANCE,
-    sourceOhmsFactor: 2,
+    sourceOhmsFactor: SOURCE_OHMS_SPREAD,
   },
   expected: { supply: 'volts', die: 'typicalVolts', resistorFactor: 1, sourceOhmsFactor: 1 },
   typicalAtMaxSupply: { supply: 'maxVolts', die: 'typicalVolts', resistorFactor: 1, sourceOhmsFactor: 1 },
@@ -42,7 +44,7 @@ const CORNERS = {
     supply: 'maxVolts',
     die: 'minVolts',
     resistorFactor: 1 - RESISTOR_TOLERANCE,
-    sourceOhmsFactor: 0.5,
+    sourceOhmsFactor: 1 / SOURCE_OHMS_SPREAD,
   },
 } satisfies Record<string, Corner>;
 

@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-
-export default function SavedRoute(): ReactNode {
-  return <Screen header={<TabHeader title="Saved" />}>{null}</Screen>;
-}
+export { SavedScreen as default } from '@/components/designs/SavedScreen';

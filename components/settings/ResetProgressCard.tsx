@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { SplitRow } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { resetProgress } from '@/models/store/progressSlice';
+import { formatCount } from '@/utils/formatQuantity';
+
+export function ResetProgressCard(): ReactNode {
+  const dispatch = useAppDispatch();
+  const startedCount = useAppSelector((state) => state.progress.items.length);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmReset(): void {
+    dispatch(resetProgress());
+    setIsConfirming(false);
+  }
+
+  return (
+    <Card>
+      <SplitRow>
+        <View accessible style={styles.text}>
+          <Text variant="rowTitle">Reading progress</Text>
+          <Text variant="detail" color="textSecondary">
+            {startedCount === 0 ? 'No lesson started' : `${formatCount(startedCount, 'lesson')} started`}
+          </Text>
+        </View>
+        <Button
+          title="Reset"
+          label="Reset progress"
+          variant="dangerSecondary"
+          size="pill"
+          disabled={startedCount === 0}
+          onPress={() => setIsConfirming(true)}
+        />
+      </SplitRow>
+      {isConfirming && (
+        <Dialog
+          title="Reset reading progress?"
+          message="Every lesson goes back to unread. Your designs and LEDs stay as they are."
+          confirmTitle="Reset"
+          isDestructive
+          onConfirm={confirmReset}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+});
