@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { createWebServer, PHONE_BROWSER_OPTIONS, PORT } from '@/tests/e2e/browserConfig';
+import { createWebServer, PHONE_BROWSER_OPTIONS, PORT } from '@/dev/browserConfig';
 
 const DEVICES = [
   { name: 'phone', viewport: { width: 390, height: 844 } },

@@ -19,7 +19,7 @@ export async function failStorageMethod(page, methodName) {
 }
 
 /** Moves one real touch point along each `{ from, to }` stroke at the same time. */
-export async function performTouchStrokes(page, strokes) {
+export async function performTouchStrokes(page, strokes, { shouldRelease = true } = {}) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= TOUCH_STEP_COUNT; step += 1) {
     const fraction = step / TOUCH_STEP_COUNT;
@@ -34,6 +34,7 @@ export async function performTouchStrokes(page, strokes) {
     });
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
+  if (!shouldRelease) return;
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { createWebServer, PHONE_BROWSER_OPTIONS, PORT } from './browserConfig';
+import { createWebServer, PHONE_BROWSER_OPTIONS, PORT } from '@/dev/browserConfig';
 
 export default defineConfig({
   testMatch: '*.spec.ts',

@@ -17,6 +17,9 @@ export async function renderApp(
   url = '/',
   { storage = createMemoryStorage(), adSlot = AD_STAND_INS.none, onCommit = () => {} } = {},
 ) {
+  // expo-router keeps the last tab in module state and would resolve `url` inside it. An empty app clears that.
+  renderRouter({ index: () => null }).unmount();
+
   const services = { storage, adSlot };
   const app = renderRouter('./app', {
     initialUrl: url,

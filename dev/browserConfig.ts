@@ -13,7 +13,10 @@ export const PHONE_BROWSER_OPTIONS = {
   },
 };
 
-export function createWebServer(exportDirectory, port) {
+export function createWebServer(
+  exportDirectory: string,
+  port: number,
+): { command: string; cwd: string; port: number } {
   return {
     command: `sirv ${exportDirectory} --single --quiet --host 127.0.0.1 --port ${port}`,
     cwd: process.cwd(),
