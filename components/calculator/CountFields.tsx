@@ -32,7 +32,7 @@ export function CountFields(props: FieldGroupProps): ReactNode {
 
   return (
     <>
-      <ColumnRow minColumnWidth={120}>
+      <ColumnRow minColumnWidth={type === 'parallel' ? 140 : 120}>
         {countFields.map(({ field, label }) => (
           <FormField key={field} label={label} {...bindField(props, field)} />
         ))}

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -87,6 +88,8 @@ export const DesignRow = memo(function DesignRow({
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={performAccessibilityAction}
           onPress={() => onOpen(design)}
+          // Without this handler, Pressable can report the release of the long press as a press.
+          onLongPress={noop}
           style={styles.row}
         >
           <LedThumbnail led={led} fallbackColor={fallbackColor} />

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/hooks/useTheme';
 import { formatCount } from '@/utils/formatQuantity';
 
 interface UndoBarProps {
@@ -17,10 +18,11 @@ interface UndoBarProps {
 }
 
 export function UndoBar({ deletedCount, onUndo, onDismiss }: UndoBarProps): ReactNode {
+  const colors = useTheme();
   const message = `${formatCount(deletedCount, 'design')} deleted`;
   useAnnouncement(message);
   return (
-    <Card style={styles.bar}>
+    <Card style={[styles.bar, { backgroundColor: colors.accentSurface }]}>
       <Text variant="bodyStrong" style={styles.message}>
         {message}
       </Text>

@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.small },
   panel: { padding: SPACING.gap, borderRadius: RADII.button },
   icon: { paddingTop: 1 },
-  content: { flex: 1, alignItems: 'flex-start' },
+  content: { flex: 1, alignItems: 'flex-start', gap: SPACING.tiny },
   text: { alignSelf: 'stretch' },
 });

@@ -42,6 +42,6 @@ export function NumberField({ label, unit, heading, style, ...inputProps }: Numb
 
 const styles = StyleSheet.create({
   number: { fontFamily: TEXT_STYLES.input.fontFamily, fontSize: TEXT_STYLES.input.fontSize, paddingRight: 0 },
-  longNumber: { fontSize: 17, paddingLeft: 7 },
+  longNumber: { fontSize: 16, paddingLeft: 7 },
   unit: { paddingLeft: 1, paddingRight: 7 },
 });
