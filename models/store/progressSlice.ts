@@ -2,15 +2,16 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { REHYDRATE } from 'redux-persist';
 
 import type { LessonProgress } from '@/models/lessons/progressSchema';
+import { getReadPct } from '@/models/lessons/readingProgress';
 
+/** `items` is ordered by the time of the last increase, oldest first. */
 const initialState: { items: LessonProgress[] } = { items: [] };
 
 const rehydrate = createAction<typeof initialState | undefined>(REHYDRATE);
 
-function raiseProgress(items: LessonProgress[], { lessonId, readPct }: LessonProgress): void {
-  const progress = items.find((item) => item.lessonId === lessonId);
-  if (progress === undefined) items.push({ lessonId, readPct });
-  else progress.readPct = Math.max(progress.readPct, readPct);
+function raiseProgress(items: LessonProgress[], progress: LessonProgress): LessonProgress[] {
+  if (progress.readPct <= getReadPct(items, progress.lessonId)) return items;
+  return [...items.filter(({ lessonId }) => lessonId !== progress.lessonId), progress];
 }
 
 export const progressSlice = createSlice({
@@ -19,7 +20,7 @@ export const progressSlice = createSlice({
   reducers: {
     /** Never lowers the stored `readPct`. */
     recordProgress(state, { payload }: PayloadAction<LessonProgress>) {
-      raiseProgress(state.items, payload);
+      state.items = raiseProgress(state.items, payload);
     },
     resetProgress(state) {
       state.items = [];
@@ -29,7 +30,7 @@ export const progressSlice = createSlice({
     // Merges the stored progress with progress recorded during a slow read.
     builder.addCase(rehydrate, (state, action) => {
       if (!('key' in action) || action.key !== 'progress') return;
-      action.payload?.items.forEach((stored) => raiseProgress(state.items, stored));
+      state.items = state.items.reduce(raiseProgress, action.payload?.items ?? []);
     });
   },
 });
