@@ -1,8 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StackHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { LedEditorScreen } from '@/components/library/editor/LedEditorScreen';
 
 export default function LedEditorRoute(): ReactNode {
-  return <Screen header={<StackHeader title="New LED" />}>{null}</Screen>;
+  const { ledId } = useLocalSearchParams<{ ledId?: string }>();
+  return <LedEditorScreen key={ledId} ledId={ledId ?? null} />;
 }

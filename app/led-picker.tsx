@@ -1,8 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StackHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { LedPickerScreen } from '@/components/library/list/LedPickerScreen';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { PICKER_TARGETS } from '@/models/led/pickerTarget';
 
 export default function LedPickerRoute(): ReactNode {
-  return <Screen header={<StackHeader title="Pick an LED" />}>{null}</Screen>;
+  const params = useLocalSearchParams();
+  const target = PICKER_TARGETS.find((candidate) => candidate === params.target);
+  return target ? <LedPickerScreen key={target} target={target} /> : <NotFoundScreen />;
 }

@@ -8,7 +8,6 @@ import type { Led } from '@/models/led/ledSchema';
 import { PackageDrawing } from './drawing/PackageDrawing';
 
 const TILE_SIZE = 42;
-const DRAWING_SIZE = 38;
 
 interface LedThumbnailProps {
   led: Led | null;
@@ -22,7 +21,7 @@ export const LedThumbnail = memo(function LedThumbnail({ led, fallbackColor }: L
     : createGenericAppearance(fallbackColor ?? BOARD_COLORS.unlitSymbol, fallbackColor !== undefined);
   return (
     <View aria-hidden style={styles.tile}>
-      <PackageDrawing appearance={appearance} size={DRAWING_SIZE} />
+      <PackageDrawing appearance={appearance} size={TILE_SIZE} isThumbnail />
     </View>
   );
 });
@@ -31,8 +30,7 @@ const styles = StyleSheet.create({
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: RADII.input,
     backgroundColor: BOARD_COLORS.background,
   },

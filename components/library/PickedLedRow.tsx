@@ -38,7 +38,7 @@ export const PickedLedRow = memo(function PickedLedRow({ led, target }: PickedLe
           {led?.name ?? 'Any LED'}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {led ? protectUnitSpaces(summarizeRatings(led)) : 'Need its values?'}
+          {led ? protectUnitSpaces(summarizeRatings(led)) : 'Pick one to fill in its values'}
         </Text>
       </View>
       <Button title="Pick LED" variant="secondary" size="pill" onPress={openPicker} />

@@ -101,8 +101,9 @@ export function OptionMenu<Value>({
   return (
     <Dropdown
       ref={dropdownRef}
-      // The anchored mode is misplaced on edge-to-edge Android.
-      mode="modal"
+      // This mode has a full-window container on every device, and containerStyle positions the menu in it.
+      // The Dropdown's own anchoring, which "modal" still uses on tablets, is misplaced on edge-to-edge Android.
+      mode="auto"
       dropdownPosition="bottom"
       data={items}
       labelField="fieldText"

@@ -28,6 +28,7 @@ export function Select<Value>({
 
   return (
     <View>
+      <OptionMenu ref={menuRef} {...menuProps} />
       <Touchable
         testID={testID}
         label={`${menuProps.label}, ${selectedTitle}`}
@@ -40,7 +41,6 @@ export function Select<Value>({
         </Text>
         <ChevronDown size={20} color={colors.textSecondary} />
       </Touchable>
-      <OptionMenu ref={menuRef} {...menuProps} />
     </View>
   );
 }
@@ -53,8 +53,8 @@ export function SelectButton<Value>({
   const menuRef = useRef<OptionMenuHandle>(null);
   return (
     <View>
-      <Button title={title} onPress={() => menuRef.current?.open()} {...buildOptionActions(menuProps)} />
       <OptionMenu ref={menuRef} {...menuProps} />
+      <Button title={title} onPress={() => menuRef.current?.open()} {...buildOptionActions(menuProps)} />
     </View>
   );
 }

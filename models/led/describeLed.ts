@@ -49,3 +49,10 @@ export function summarizePackage(led: Led): string {
   const details = [led.package, describeEmission(led)].filter(Boolean);
   return details.length > 0 ? details.join(' · ') : (led.colour ?? 'Your own LED');
 }
+
+/** Lists what is known of the light and the type of `led`, most specific first: `470 nm`, `Blue`, `Standard 5 mm`. */
+export function listLightFacts(led: Led): string[] {
+  const headline = describeEmission(led) ?? led.colour ?? formatVolts(led.vfTyp);
+  const facts = [headline, led.colour, led.category ?? 'My LEDs'];
+  return [...new Set(facts.filter((fact) => fact !== null))];
+}

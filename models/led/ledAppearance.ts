@@ -15,11 +15,11 @@ export interface LedAppearance {
   isLit: boolean;
   /** Through-hole packages only. */
   diameterMm: number;
-  legCount: number;
+  /** The legs of a through-hole package, or the pads of a PLCC. */
+  pinCount: number;
 }
 
 const DEFAULT_DIAMETER_MM = 5;
-const DEFAULT_LEG_COUNTS: Partial<Record<PackageFamily, number>> = { rgb: 4, bicolour: 3 };
 
 function getDieColors(led: Led, family: PackageFamily): DieColors {
   if (led.isRgb || led.colour === 'RGB') return [CHANNEL_COLORS.r, CHANNEL_COLORS.g, CHANNEL_COLORS.b];
@@ -30,18 +30,24 @@ function getDieColors(led: Led, family: PackageFamily): DieColors {
   return family === 'bicolour' ? [firstColor, CHANNEL_COLORS.g] : [firstColor];
 }
 
+function getPinCount(packageName: string, family: PackageFamily): number {
+  if (family === 'plcc') return Number(/PLCC-([46])/i.exec(packageName)?.[1] ?? 2);
+  if (family === 'bicolour') return packageName.includes('2 legs') ? 2 : 3;
+  return family === 'rgb' ? 4 : 2;
+}
+
 export function getLedAppearance(led: Led): LedAppearance {
   const family = led.packageFamily ?? (led.isRgb ? 'rgb' : 'dome');
-  const diameterText = /\b(3|8|10) ?mm/i.exec(led.package ?? '')?.[1];
+  const diameterText = /(?:^|[ (])(3|8|10) ?mm/i.exec(led.package ?? '')?.[1];
   return {
     family,
     dieColors: getDieColors(led, family),
     isLit: true,
     diameterMm: Number(diameterText ?? DEFAULT_DIAMETER_MM),
-    legCount: led.package?.includes('2 legs') ? 2 : (DEFAULT_LEG_COUNTS[family] ?? 2),
+    pinCount: getPinCount(led.package ?? '', family),
   };
 }
 
 export function createGenericAppearance(color: string, isLit: boolean): LedAppearance {
-  return { family: 'dome', dieColors: [color], isLit, diameterMm: DEFAULT_DIAMETER_MM, legCount: 2 };
+  return { family: 'dome', dieColors: [color], isLit, diameterMm: DEFAULT_DIAMETER_MM, pinCount: 2 };
 }

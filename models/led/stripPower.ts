@@ -55,3 +55,9 @@ export function calculateStripPower(strip: StripRating, lengthMeters: number): S
     feedIntervalMeters: lengthMeters > feedMeters ? feedMeters : null,
   };
 }
+
+/** Formats as `12 V, 3 A`, or as `2 × 5 V, 40 A` for several supplies. */
+export function formatSupply({ count, volts, amps }: StripPower['supply']): string {
+  const rating = `${volts} V, ${amps} A`;
+  return count === 1 ? rating : `${count} × ${rating}`;
+}

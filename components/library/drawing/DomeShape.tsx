@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { PACKAGE_COLORS as COLORS } from '@/constants/packageColors';
+import { PACKAGE_COLORS as COLORS } from '@/constants/ledDrawingColors';
 import type { LedAppearance } from '@/models/led/ledAppearance';
 
 import { Hotspots } from './Hotspots';
@@ -22,7 +22,7 @@ const LEG_PATHS: Record<number, string> = {
 const SCALES_BY_DIAMETER_MM: Record<number, string> = { 3: '0.76 0.74', 8: '1.2 1.02', 10: '1.38 1.08' };
 
 /** A through-hole LED from the side, with one, two or three dies. */
-export function DomeShape({ dieColors, isLit, diameterMm, legCount }: LedAppearance): ReactNode {
+export function DomeShape({ dieColors, isLit, diameterMm, pinCount }: LedAppearance): ReactNode {
   const shadingId = useId();
   return (
     <>
@@ -34,7 +34,7 @@ export function DomeShape({ dieColors, isLit, diameterMm, legCount }: LedAppeara
           <Stop offset={1} stopColor={COLORS.shadow} stopOpacity={0.3} />
         </LinearGradient>
       </Defs>
-      <Path d={LEG_PATHS[legCount]} stroke={COLORS.tin} strokeWidth={2.8} strokeLinecap="round" />
+      <Path d={LEG_PATHS[pinCount]} stroke={COLORS.tin} strokeWidth={2.8} strokeLinecap="round" />
       <G transform={`scale(${SCALES_BY_DIAMETER_MM[diameterMm] ?? 1})`}>
         <Lens path={BODY_PATH} dieColors={dieColors} />
         <Path d={LEAD_FRAME_PATH} fill={COLORS.shadow} fillOpacity={0.2} />

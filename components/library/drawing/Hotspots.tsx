@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { PACKAGE_COLORS } from '@/constants/packageColors';
+import { PACKAGE_COLORS } from '@/constants/ledDrawingColors';
 
 interface HotspotsProps {
   radius: number;

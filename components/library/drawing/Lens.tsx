@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { PACKAGE_COLORS } from '@/constants/packageColors';
+import { PACKAGE_COLORS } from '@/constants/ledDrawingColors';
 import type { DieColors } from '@/models/led/ledAppearance';
 
 const OUTLINE = { stroke: PACKAGE_COLORS.shadow, strokeOpacity: 0.22, strokeWidth: 0.8 };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 
-import { PACKAGE_COLORS as COLORS } from '@/constants/packageColors';
+import { PACKAGE_COLORS as COLORS } from '@/constants/ledDrawingColors';
 import type { LedAppearance } from '@/models/led/ledAppearance';
 
 import { buildCirclePath } from './buildCirclePath';
@@ -54,7 +54,7 @@ export function StarShape({ dieColors }: LedAppearance): ReactNode {
 }
 
 const COB_HOLES_PATH = [-25, 25].flatMap((x) => [-25, 25].map((y) => buildCirclePath(x, y, 3.2))).join('');
-const COB_DIE_CENTERS = [-10, 0, 10].flatMap((x) => [-10, 0, 10].map((y) => ({ x, y })));
+const COB_DIES_PATH = [-13, -3, 7].flatMap((x) => [-13, -3, 7].map((y) => `M${x} ${y}h6v6h-6Z`)).join('');
 
 /** A chip-on-board module from above: a grid of dies under one phosphor disc. */
 export function CobShape({ dieColors }: LedAppearance): ReactNode {
@@ -66,9 +66,15 @@ export function CobShape({ dieColors }: LedAppearance): ReactNode {
       <Path d="M-40 0H40" stroke={COLORS.gold} strokeWidth={11} />
       <Circle r={26.5} fill={COLORS.whitePlastic} stroke={COLORS.tin} />
       <Circle r={23.5} fill={COLORS.gold} />
-      <Lens path={buildCirclePath(0, 0, 22)} dieColors={dieColors} />
-      <Circle r={22} fill={COLORS.gold} fillOpacity={0.3} />
-      <Hotspots radius={7.5} centers={COB_DIE_CENTERS} />
+      <Lens path={buildCirclePath(0, 0, 21)} dieColors={dieColors} />
+      <Hotspots radius={22} centers={[{ x: 0, y: 0 }]} />
+      <Path
+        d={COB_DIES_PATH}
+        fill={COLORS.highlight}
+        stroke={COLORS.gold}
+        strokeWidth={0.9}
+        strokeLinejoin="round"
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { PACKAGE_COLORS as COLORS } from '@/constants/packageColors';
+import { PACKAGE_COLORS as COLORS } from '@/constants/ledDrawingColors';
 import type { LedAppearance } from '@/models/led/ledAppearance';
 
 import { Hotspots } from './Hotspots';

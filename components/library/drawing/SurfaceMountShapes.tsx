@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { PACKAGE_COLORS as COLORS } from '@/constants/packageColors';
+import { PACKAGE_COLORS as COLORS } from '@/constants/ledDrawingColors';
 import type { LedAppearance } from '@/models/led/ledAppearance';
 
 import { buildCirclePath } from './buildCirclePath';
@@ -45,16 +45,17 @@ export function ChipShape({ dieColors }: LedAppearance): ReactNode {
   );
 }
 
+const PLCC_PAD_PATHS: Record<number, string> = {
+  2: 'M-35-16h70v32h-70Z',
+  4: 'M-35-19h70v14h-70ZM-35 5h70v14h-70Z',
+  6: 'M-35-21h70v9h-70ZM-35-4.5h70v9h-70ZM-35 12h70v9h-70Z',
+};
+
 /** A PLCC package from above. The cut corner marks the cathode. */
-export function PlccShape({ dieColors }: LedAppearance): ReactNode {
-  const hasSeveralDies = dieColors.length > 1;
+export function PlccShape({ dieColors, pinCount }: LedAppearance): ReactNode {
   return (
     <>
-      <Path
-        d={hasSeveralDies ? 'M-35-17H35M-35 0H35M-35 17H35' : 'M-35 0H35'}
-        stroke={COLORS.tin}
-        strokeWidth={hasSeveralDies ? 9 : 32}
-      />
+      <Path d={PLCC_PAD_PATHS[pinCount]} fill={COLORS.tin} />
       <Rect x={-29} y={-26} width={58} height={57} rx={4} fill={COLORS.plasticEdge} />
       <Path d="M-25-29H25q4 0 4 4V17L18 28H-25q-4 0-4-4V-25q0-4 4-4Z" fill={COLORS.whitePlastic} />
       <Circle r={23.5} fill={COLORS.plasticEdge} />

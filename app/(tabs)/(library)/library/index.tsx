@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-
-export default function LibraryRoute(): ReactNode {
-  return <Screen header={<TabHeader title="Library" />}>{null}</Screen>;
-}
+export { LibraryScreen as default } from '@/components/library/list/LibraryScreen';

@@ -12,3 +12,6 @@ export const PACKAGE_COLORS = {
   copper: '#C98249',
   substrate: '#D9DCCB',
 } as const;
+
+/** The ends of the datasheet's wavelength and colour temperature scales. */
+export const SCALE_END_COLORS = { ultraviolet: '#3B2A66', infrared: '#4A1D22', coolest: '#A9CBFF' } as const;

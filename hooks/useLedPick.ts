@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { Led } from '@/models/led/ledSchema';
+import type { PickerTarget } from '@/models/led/pickerTarget';
+import { pickLed } from '@/models/store/calculatorsSlice';
+import { setGraphLed } from '@/models/store/graphSlice';
+import { selectResolvedForm } from '@/models/store/selectors';
+
+import { useAppDispatch, useAppSelector } from './useStore';
+
+interface LedPick {
+  pickedLedId: string | null;
+  /** A null `led` clears a calculator's pick. The function is stable, so list rows stay memoised. */
+  pickAndClose: (led: Led | null) => void;
+}
+
+export function useLedPick(target: PickerTarget): LedPick {
+  const dispatch = useAppDispatch();
+  const router = useRouter();
+  const pickedLedId = useAppSelector((state) =>
+    target === 'graph' ? state.graph.ledId : (selectResolvedForm(state, target).led?.id ?? null),
+  );
+
+  const pickAndClose = useCallback(
+    (led: Led | null) => {
+      if (target !== 'graph') dispatch(pickLed({ type: target, led }));
+      else if (led) dispatch(setGraphLed(led.id));
+      router.back();
+    },
+    [dispatch, router, target],
+  );
+  return { pickedLedId, pickAndClose };
+}

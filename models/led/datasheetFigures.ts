@@ -1,0 +1,86 @@
+import { explainMissingCurve } from '@/models/chart/explainMissingCurve';
+import { formatEnteredQuantity, formatRange } from '@/utils/formatQuantity';
+
+import { isCustomLed } from './customLed';
+import { describeEmission, formatMilliamps, formatVolts } from './describeLed';
+import { isLedStrip } from './ledCompatibility';
+import { getLedDie } from './ledDie';
+import type { Led, LedPart } from './ledSchema';
+
+export interface Figure {
+  label: string;
+  value: string;
+}
+
+const MISSING_VALUE = '—';
+
+const SCOPES_BY_CATEGORY: Partial<Record<LedPart['category'], string>> = {
+  Bicolour: 'for the red chip',
+  '7-segment': 'per segment',
+  '12 V strips': 'per three-LED segment',
+  'WS2812 strips': 'per pixel',
+};
+
+const COMMON_PIN_NAMES = { cathode: 'Cathode (−)', anode: 'Anode (+)' };
+
+function formatOptional(value: number | null, format: (value: number) => string): string | null {
+  return value === null ? null : format(value);
+}
+
+/** Says whose figures the datasheet shows, and which part of the LED they describe. */
+export function describeFigureScope(led: Led): string {
+  if (isCustomLed(led)) return led.isRgb ? 'Your values per colour' : 'Your values';
+  const scope = led.isRgb ? 'per colour' : SCOPES_BY_CATEGORY[led.category];
+  return scope ? `Typical values ${scope}` : 'Typical values';
+}
+
+/** Lists the voltages and currents. An RGB part has only its limits here, because its channels differ. */
+export function listElectricalFigures(led: Led): Figure[] {
+  const limits = [
+    { label: 'If max', value: formatOptional(led.ifMaxMa, formatMilliamps) ?? MISSING_VALUE },
+    { label: 'Peak current', value: formatOptional(led.ifPeakMa, formatMilliamps) ?? MISSING_VALUE },
+  ];
+  if (led.isRgb) return limits;
+
+  const voltageName = isLedStrip(led) ? 'Supply' : 'Vf';
+  return [
+    { label: `${voltageName} min`, value: formatOptional(led.vfMin, formatVolts) ?? MISSING_VALUE },
+    { label: `${voltageName} typical`, value: formatVolts(led.vfTyp) },
+    { label: `${voltageName} max`, value: formatOptional(led.vfMax, formatVolts) ?? MISSING_VALUE },
+    { label: 'If typical', value: formatMilliamps(led.ifTypMa) },
+    ...limits,
+  ];
+}
+
+/** Lists the remaining figures that `led` has. */
+export function listDetailFigures(led: Led): Figure[] {
+  const temperature = formatOptional(led.colourTemperatureK, (kelvin) => `${kelvin} K`);
+  const figures = [
+    {
+      label: 'Power dissipation',
+      value: formatOptional(led.pdMaxMw, (milliwatts) => formatEnteredQuantity(milliwatts / 1000, 'W')),
+    },
+    { label: 'Viewing angle', value: formatOptional(led.viewingAngleDeg, (degrees) => `${degrees}°`) },
+    { label: /(lm|lm\/m|W)$/.test(led.intensity ?? '') ? 'Light output' : 'Intensity', value: led.intensity },
+    { label: 'Colour temperature', value: temperature === describeEmission(led) ? null : temperature },
+    { label: 'Package', value: led.package },
+    { label: 'Common pin', value: led.commonPin && COMMON_PIN_NAMES[led.commonPin] },
+    {
+      label: 'Ideality factor',
+      value: explainMissingCurve(led) || led.isRgb ? null : formatOptional(led.ideality, String),
+    },
+  ];
+  return figures.filter((figure): figure is Figure => figure.value !== null);
+}
+
+/** Tells the user what the calculators assume for the figures that `led` lacks. Null when it lacks none. */
+export function describeAssumptions(led: Led): string | null {
+  const { minVolts, maxVolts } = getLedDie(led);
+  const sentences = [];
+  if (led.isRgb) sentences.push('The voltage ranges are estimates.');
+  else if (led.vfMin === null || led.vfMax === null) {
+    sentences.push(`The real-world check assumes ${formatRange(minVolts, maxVolts, 'V')}.`);
+  }
+  if (led.ifMaxMa === null) sentences.push('With no maximum, calculators warn above the typical current.');
+  return sentences.length > 0 ? sentences.join(' ') : null;
+}
