@@ -52,6 +52,11 @@ export function listElectricalFigures(led: Led): Figure[] {
   ];
 }
 
+function getIntensityLabel(led: Led): string {
+  const label = /(lm|lm\/m|W)$/.test(led.intensity ?? '') ? 'Light output' : 'Intensity';
+  return led.isRgb && !isCustomLed(led) ? `${label}, all colours` : label;
+}
+
 /** Lists the remaining figures that `led` has. */
 export function listDetailFigures(led: Led): Figure[] {
   const temperature = formatOptional(led.colourTemperatureK, (kelvin) => `${kelvin} K`);
@@ -61,7 +66,7 @@ export function listDetailFigures(led: Led): Figure[] {
       value: formatOptional(led.pdMaxMw, (milliwatts) => formatEnteredQuantity(milliwatts / 1000, 'W')),
     },
     { label: 'Viewing angle', value: formatOptional(led.viewingAngleDeg, (degrees) => `${degrees}°`) },
-    { label: /(lm|lm\/m|W)$/.test(led.intensity ?? '') ? 'Light output' : 'Intensity', value: led.intensity },
+    { label: getIntensityLabel(led), value: led.intensity },
     { label: 'Colour temperature', value: temperature === describeEmission(led) ? null : temperature },
     { label: 'Package', value: led.package },
     { label: 'Common pin', value: led.commonPin && COMMON_PIN_NAMES[led.commonPin] },

@@ -40,15 +40,15 @@ function buildDocument(led: Led): SearchDocument {
   const name = normalizeSearchText(led.name);
   const nameTokens = splitTokens(name);
   const referenceParts = 'referenceParts' in led ? led.referenceParts.map(normalizeSearchText) : [];
-  // Shorter digit runs inside a part number would collide with sizes and wavelengths.
-  const referenceNumbers = referenceParts.join(' ').match(/\d{4,}/g) ?? [];
+  // Long digit runs and lone letters, which compactText does not match. Shorter runs would collide with sizes.
+  const referenceTokens = referenceParts.join(' ').match(/\d{4,}|\b[a-z]\b/g) ?? [];
   const ratings = `${led.vfTyp} V ${led.ifTypMa} mA`;
   const details = [led.category, led.package, led.colour, describeEmission(led), ratings, listSynonyms(led)];
   const detailTokens = splitTokens(normalizeSearchText(details.join('; ')));
   return {
     nameText: buildTokenText(nameTokens),
     nameTokenCount: nameTokens.length,
-    fullText: buildTokenText([...nameTokens, ...detailTokens, ...referenceNumbers]),
+    fullText: buildTokenText([...nameTokens, ...detailTokens, ...referenceTokens]),
     compactText: ` ${[name, ...referenceParts].flatMap(listCompactSuffixes).join(' ')} `,
   };
 }

@@ -8,10 +8,10 @@ export type StripRating = NonNullable<LedPart['strip']>;
 export const STRIP_LENGTH_LIMITS: NumberLimits = { min: 0.05, max: 100, unit: 'm' };
 export const SUPPLY_SPARE_FRACTION = 0.2;
 
-const COMMON_SUPPLY_AMPS = [0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 10, 15, 20, 30, 40, 60];
+const COMMON_SUPPLY_AMPS = [0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 10, 15, 20, 30, 40, 50, 60];
 const MAX_SUPPLY_WATTS = 360;
 
-// The copper tracks of a common strip carry about this much from one feed before the far end dims.
+// Assumed limits for one power connection, beyond which the voltage drop visibly dims the far end.
 const MAX_FEED_AMPS = 6;
 const MAX_FEED_METERS = 5;
 

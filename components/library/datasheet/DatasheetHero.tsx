@@ -51,7 +51,11 @@ export const DatasheetHero = memo(function DatasheetHero({ led }: { led: Led }):
           <Text variant="title" style={styles.label}>
             {headline}
           </Text>
-          {otherFacts.map((fact) => (<Text key={fact} variant="captionStrong" style={styles.secondaryLabel}>{fact}</Text>))}
+          {otherFacts.map((fact) => (
+            <Text key={fact} variant="captionStrong" style={styles.secondaryLabel}>
+              {fact}
+            </Text>
+          ))}
         </View>
         {spectrum && <SpectrumBar spectrum={spectrum} />}
         {light.invisibleBand && (
