@@ -4,7 +4,7 @@ import { Card, CardSection, Divider } from '@/components/ui/Card';
 import { SplitRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { encodeColorBands, type BandCount } from '@/models/resistor/colorCode';
-import { formatEnteredQuantity } from '@/utils/formatQuantity';
+import { formatResistance } from '@/models/resistor/formatResistance';
 
 import { BandLegend } from './BandLegend';
 import { ResistorDrawing } from './ResistorDrawing';
@@ -31,8 +31,8 @@ function ColorCode({
         <BandLegend bands={bands} />
       ) : (
         <Text variant="detail" color="textSecondary">
-          {formatEnteredQuantity(ohms, 'Ω')} has more than the {bandCount - 2} significant digits that{' '}
-          {bandCount} bands can show.
+          {formatResistance(ohms)} has more than the {bandCount - 2} significant digits that {bandCount} bands
+          can show.
         </Text>
       )}
     </CardSection>

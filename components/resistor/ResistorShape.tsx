@@ -1,7 +1,8 @@
 import { memo, useId, type ReactNode } from 'react';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { BAND_COLORS, RESISTOR_BODY_COLORS, type BandColor } from '@/constants/bandColors';
+import { RESISTOR_BODY_COLORS } from '@/constants/bandColors';
+import { IEC_BAND_COLORS, type IecBandColor } from '@/constants/resistorMarkings';
 
 // The body is drawn 100 units long and centred on the origin. Both ends are wider than the middle.
 const BODY_LENGTH = 100;
@@ -17,9 +18,27 @@ const FIVE_BAND_CENTERS = [-32.5, -14.7, -2.2, 10.3, 32.5];
 
 export const RESISTOR_HEIGHT_RATIO = END_HEIGHT / BODY_LENGTH;
 
+interface BandBounds {
+  /** From the centre of the body to the centre of the band. */
+  offsetX: number;
+  width: number;
+  height: number;
+}
+
+/** Returns the bounds of each band on a body of `length`, from left to right. */
+export function listBandBounds(bandCount: number, length = BODY_LENGTH): BandBounds[] {
+  const scale = length / BODY_LENGTH;
+  const centers = bandCount === 5 ? FIVE_BAND_CENTERS : FOUR_BAND_CENTERS;
+  return centers.map((center, index) => ({
+    offsetX: center * scale,
+    width: BAND_WIDTH * scale,
+    height: (index === 0 || index === centers.length - 1 ? END_HEIGHT : MIDDLE_HEIGHT) * scale,
+  }));
+}
+
 interface ResistorShapeProps {
   /** Four or five colours, or none for an unmarked body. */
-  bandColors: readonly BandColor[];
+  bandColors: readonly IecBandColor[];
   centerX: number;
   centerY: number;
   length: number;
@@ -34,7 +53,6 @@ export const ResistorShape = memo(function ResistorShape({
 }: ResistorShapeProps): ReactNode {
   const shadingId = useId();
   const isFiveBand = bandColors.length === 5;
-  const bandCenters = isFiveBand ? FIVE_BAND_CENTERS : FOUR_BAND_CENTERS;
   return (
     <G transform={`translate(${centerX} ${centerY}) scale(${length / BODY_LENGTH})`}>
       <Defs>
@@ -47,18 +65,17 @@ export const ResistorShape = memo(function ResistorShape({
         </LinearGradient>
       </Defs>
       <Path d={BODY_PATH} fill={isFiveBand ? RESISTOR_BODY_COLORS.fiveBand : RESISTOR_BODY_COLORS.fourBand} />
-      {bandCenters.map((bandCenter, index) => {
+      {listBandBounds(bandColors.length).map(({ offsetX, width, height }, index) => {
         const color = bandColors[index];
-        const height = index === 0 || index === bandCenters.length - 1 ? END_HEIGHT : MIDDLE_HEIGHT;
         return (
           color && (
             <Rect
-              key={bandCenter}
-              x={bandCenter - BAND_WIDTH / 2}
+              key={offsetX}
+              x={offsetX - width / 2}
               y={-height / 2}
-              width={BAND_WIDTH}
+              width={width}
               height={height}
-              fill={BAND_COLORS[color].hex}
+              fill={IEC_BAND_COLORS[color].hex}
             />
           )
         );

@@ -1,0 +1,1 @@
+export { DecoderScreen as default } from '@/components/decoder/DecoderScreen';
