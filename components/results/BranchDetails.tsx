@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { StockRow } from '@/components/inventory/StockRow';
 import { RealWorldCard } from '@/components/realWorld/RealWorldCard';
 import { ColorBandCard } from '@/components/resistor/ColorBandCard';
-import { Card } from '@/components/ui/Card';
+import { Card, Divider } from '@/components/ui/Card';
 import type { Calculation } from '@/models/calculator/evaluateForm';
 import type { SolvedBranch } from '@/models/circuit/calculateBranch';
 import { getBranchName } from '@/models/circuit/getBranchName';
@@ -52,6 +53,8 @@ export function BranchDetails({ calculation }: { calculation: Calculation }): Re
       {!hasBranchList && realWorldCard}
       <OtherResistorsCard branch={branch} onTryResistor={(ohms) => setTrial({ branch, ohms })} />
       <Card isFlush>
+        <StockRow branch={branch} />
+        <Divider />
         <WorkingSection
           branch={branch}
           circuit={circuit}
