@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { InventoryFeedback } from '@/hooks/useInventoryEditor';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -20,17 +21,15 @@ export function FeedbackBar({ feedback, onUndo, onDismiss }: FeedbackBarProps): 
   const colors = useTheme();
   const { message, isError, edit } = feedback;
   return (
-    <View style={[styles.bar, { backgroundColor: isError ? colors.dangerSurface : colors.accentSurface }]}>
-      <View style={styles.message}>
-        <Notice isInline tone={isError ? 'danger' : 'success'} message={message} />
-      </View>
-      {edit && <Button title="Undo" variant="link" size="pill" onPress={onUndo} />}
+    <Card style={[styles.bar, { backgroundColor: isError ? colors.dangerSurface : colors.accentSurface }]}>
+      <Notice isInline tone={isError ? 'danger' : 'success'} title={message} style={styles.message} />
+      {edit && <Button title="Undo" size="pill" onPress={onUndo} />}
       <IconButton label="Dismiss" icon={X} iconSize={18} color="textSecondary" onPress={onDismiss} />
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.button },
-  message: { flex: 1, padding: SPACING.gap },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: SPACING.tiny },
+  message: { flex: 1, padding: SPACING.small },
 });
