@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-
-export default function GraphsRoute(): ReactNode {
-  return <Screen header={<TabHeader title="Graphs" />}>{null}</Screen>;
-}
+export { GraphsScreen as default } from '@/components/chart/GraphsScreen';

@@ -4,17 +4,19 @@ import { StyleSheet, type TextStyle } from 'react-native';
 import { GUIDE_COLORS } from '@/constants/chart';
 import { BOARD_COLORS } from '@/constants/theme';
 import type { ChartLayout, GuideLine } from '@/models/chart/buildChartLayout';
-import type { Size } from '@/models/chart/chartTypes';
+import type { Point, Size } from '@/models/chart/chartTypes';
 
 import { ChartText } from './ChartText';
 
-const HORIZONTAL_GAP = 8;
+const GUIDE_GAP = 6;
+const MARKER_GAP = 16;
 const VERTICAL_GAP = 3;
 const MAX_LINE_HEIGHT = 22;
+// A guide's label may extend into the plot's right inset.
+const MIN_GUIDE_LABEL_ROOM = 72;
 
-/** Uses the side of `x` that has more room. */
-function positionBeside(x: number, { width }: Size, gap = HORIZONTAL_GAP): TextStyle {
-  return x > width / 2 ? { right: width - x + gap, textAlign: 'right' } : { left: x + gap };
+function positionLeftOf(x: number, { width }: Size): TextStyle {
+  return { right: width - x, textAlign: 'right' };
 }
 
 function positionAbove(y: number, { height }: Size): TextStyle {
@@ -25,18 +27,24 @@ function positionBelow(y: number): TextStyle {
   return { top: y + VERTICAL_GAP };
 }
 
-/** Every series rises to the right, so the top left and the bottom right of a plot are free for labels. */
-function positionGuideLabel({ kind, axis, position }: GuideLine, plotSize: Size): TextStyle[] {
+/** Every series rises to the right, so labels stay at the top or the left of the plot. */
+function positionGuideLabel({ axis, position }: GuideLine, plotSize: Size): TextStyle[] {
   if (axis === 'y') {
     const hasRoomAbove = position > MAX_LINE_HEIGHT / 2;
-    return [
-      positionBeside(0, plotSize),
-      hasRoomAbove ? positionAbove(position, plotSize) : positionBelow(position),
-    ];
+    return [{ left: GUIDE_GAP }, hasRoomAbove ? positionAbove(position, plotSize) : positionBelow(position)];
   }
+  const hasRoomOnRight = plotSize.width - position > MIN_GUIDE_LABEL_ROOM;
   return [
-    positionBeside(position, plotSize),
-    kind === 'maximum' ? positionAbove(plotSize.height, plotSize) : positionBelow(0),
+    hasRoomOnRight ? { left: position + GUIDE_GAP } : positionLeftOf(position - GUIDE_GAP, plotSize),
+    positionBelow(0),
+  ];
+}
+
+/** Prefers the side below the marker, because the label of ifMax is above it. */
+function positionMarkerLabel({ x, y }: Point, plotSize: Size): TextStyle[] {
+  return [
+    x > plotSize.width / 2 ? positionLeftOf(x - MARKER_GAP, plotSize) : { left: x + MARKER_GAP },
+    plotSize.height - y > 2 * MAX_LINE_HEIGHT ? positionBelow(y) : positionAbove(y, plotSize),
   ];
 }
 
@@ -52,25 +60,21 @@ export function GuideLabels({ layout: { guideLines, plotSize } }: { layout: Char
   ));
 }
 
-/** A marker's label goes below it where there is room, because the label of ifMax is above it. */
 export function MarkerLabels({ layout: { markers, plotSize } }: { layout: ChartLayout }): ReactNode {
   return markers
     .filter(({ label }) => label !== undefined)
-    .map(({ x, y, label }) => (
+    .map((marker) => (
       <ChartText
-        key={label}
+        key={marker.label}
         color={BOARD_COLORS.label}
-        style={[
-          styles.label,
-          positionBeside(x, plotSize, 2 * HORIZONTAL_GAP),
-          plotSize.height - y > 2 * MAX_LINE_HEIGHT ? positionBelow(y) : positionAbove(y, plotSize),
-        ]}
+        style={[styles.label, positionMarkerLabel(marker, plotSize)]}
       >
-        {label}
+        {marker.label}
       </ChartText>
     ));
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute' },
+  // Wider than any label, so that none wraps at the plot's edge.
+  label: { position: 'absolute', width: 160 },
 });

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import Svg from 'react-native-svg';
 
-import { SplitRow } from '@/components/ui/Row';
 import { BOARD_COLORS, RADII, SPACING } from '@/constants/theme';
 import { formatAxisTitle } from '@/models/chart/axisLabels';
 import type { ChartSpec } from '@/models/chart/chartTypes';
 import { listLegendEntries } from '@/models/chart/listLegendEntries';
 
 import { ChartText } from './ChartText';
-import { SeriesLine } from './SeriesLine';
+import { LegendLabel } from './LegendLabel';
 
 /** The dark surface of a chart, with the y-axis title and the legend above `children`. */
 export function ChartPanel({
@@ -20,19 +18,12 @@ export function ChartPanel({
 }: ViewProps & { spec: ChartSpec }): ReactNode {
   return (
     <View style={[styles.panel, style]} {...viewProps}>
-      <SplitRow style={styles.header}>
-        <ChartText>{formatAxisTitle(spec.yAxis)}</ChartText>
-        <View testID="chart-legend" style={styles.legend}>
-          {listLegendEntries(spec).map(([name, appearance]) => (
-            <View key={name} style={styles.legendEntry}>
-              <Svg width={16} height={8}>
-                <SeriesLine path="M0 4H16" appearance={appearance} />
-              </Svg>
-              <ChartText color={BOARD_COLORS.label}>{name}</ChartText>
-            </View>
-          ))}
-        </View>
-      </SplitRow>
+      <View testID="chart-header" style={styles.header}>
+        <ChartText style={styles.title}>{formatAxisTitle(spec.yAxis)}</ChartText>
+        {listLegendEntries(spec).map((entry) => (
+          <LegendLabel key={entry.name} {...entry} />
+        ))}
+      </View>
       {children}
     </View>
   );
@@ -45,7 +36,15 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingBottom: SPACING.tiny,
   },
-  header: { paddingTop: SPACING.gap, paddingBottom: 2, paddingHorizontal: SPACING.card, rowGap: 2 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 10, rowGap: 2 },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.small,
+    rowGap: 2,
+    paddingTop: SPACING.gap,
+    paddingBottom: 2,
+    paddingHorizontal: SPACING.card,
+  },
+  title: { flexGrow: 1 },
 });

@@ -72,8 +72,8 @@ export function PlotDrawing({ layout, crosshair }: PlotDrawingProps): ReactNode 
           stroke={BOARD_COLORS.secondaryLabel}
         />
       )}
-      {layout.lines.map(({ series, path }, index) => (
-        <SeriesLine key={index} path={path} appearance={series} />
+      {layout.lines.map(({ series, path }) => (
+        <SeriesLine key={`${series.name} ${series.columnName}`} path={path} appearance={series} />
       ))}
       <MarkerDots markers={layout.markers} radius={4.5} />
       {crosshair && <MarkerDots markers={crosshair.markers} radius={6} />}

@@ -3,13 +3,14 @@ import { Path } from 'react-native-svg';
 
 import type { LineAppearance } from '@/models/chart/chartTypes';
 
-const DASH_LENGTH = 6;
-const DASH_GAP = 4;
+const DASHED_PATTERN = { dashLength: 6, gapLength: 4 };
+const SOLID_PATTERN = { dashLength: 12, gapLength: 0 };
 
 /** A line that covers another draws only every second dash of it, so that their colours alternate. */
 function calculateDashArray({ isDashed, overlapIndex = 0 }: LineAppearance): number[] | undefined {
-  const period = (DASH_LENGTH + (isDashed ? DASH_GAP : 0)) * 2 ** overlapIndex;
-  return period > DASH_LENGTH ? [DASH_LENGTH, period - DASH_LENGTH] : undefined;
+  const { dashLength, gapLength } = isDashed ? DASHED_PATTERN : SOLID_PATTERN;
+  const period = (dashLength + gapLength) * 2 ** overlapIndex;
+  return period > dashLength ? [dashLength, period - dashLength] : undefined;
 }
 
 export function SeriesLine({ path, appearance }: { path: string; appearance: LineAppearance }): ReactNode {

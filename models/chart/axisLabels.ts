@@ -1,9 +1,9 @@
 import range from 'lodash/range';
 
-import { formatNumber } from '@/utils/formatQuantity';
+import { formatNumber, formatQuantity } from '@/utils/formatQuantity';
 import { isAtLeast } from '@/utils/isAtLeast';
 
-import type { ChartAxis } from './chartTypes';
+import type { ChartAxis, ChartSpec, Domain, Range } from './chartTypes';
 import { isInRange, projectValue, type Projection } from './projection';
 
 export interface Tick {
@@ -58,4 +58,11 @@ export function listTicks(chartAxis: ChartAxis, axis: 'x' | 'y', projection: Pro
   const labelLength = Math.max(2, ...denseTicks.map(({ label }) => label.length));
   const intervalCount = width / ((labelLength + 1) * MAX_CHARACTER_WIDTH);
   return intervalCount < MAX_INTERVAL_COUNT ? createTicks(intervalCount) : denseTicks;
+}
+
+/** For screen readers: `Forward voltage 0 V to 2.7 V, Current 0 A to 45 mA`. */
+export function describeDomain({ xAxis, yAxis }: ChartSpec, domain: Domain): string {
+  const describeRange = ({ quantityName, unit }: ChartAxis, { min, max }: Range): string =>
+    `${quantityName} ${formatQuantity(Math.max(0, min), unit)} to ${formatQuantity(max, unit)}`;
+  return `${describeRange(xAxis, domain.x)}, ${describeRange(yAxis, domain.y)}`;
 }

@@ -1,8 +1,8 @@
 import { listTicks, type Tick } from './axisLabels';
 import type { ChartGuide, ChartMarker, ChartSeries, ChartSpec, Domain, Size } from './chartTypes';
-import { clipPolyline } from './polyline';
+import { listVisiblePoints } from './polyline';
 import {
-  calculateVisibleDomain,
+  createProjection,
   isInDomain,
   isInRange,
   projectPoint,
@@ -34,8 +34,7 @@ export interface ChartLayout extends Projection {
 }
 
 function buildSeriesPath(series: ChartSeries, projection: Projection): string {
-  const { domain } = projection;
-  return clipPolyline(series.samplePoints(domain), domain)
+  return listVisiblePoints(series, projection.domain)
     .map((point, index) => {
       const { x, y } = projectPoint(point, projection);
       return `${index === 0 ? 'M' : 'L'}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
@@ -84,7 +83,7 @@ export function projectMarkers(markers: readonly ChartMarker[], projection: Proj
 
 /** Does all the calculation of one viewport update: ticks, sampling, clipping and path strings. */
 export function buildChartLayout(spec: ChartSpec, viewport: Viewport, plotSize: Size): ChartLayout {
-  const projection = { domain: calculateVisibleDomain(spec, viewport), plotSize };
+  const projection = createProjection(spec, viewport, plotSize);
   return {
     ...projection,
     xTicks: listTicks(spec.xAxis, 'x', projection),

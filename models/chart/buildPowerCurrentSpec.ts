@@ -25,14 +25,6 @@ const POWER_AXIS_FACTOR = 1.15;
 const MAX_POWER_AXIS_GROWTH = 4;
 const SMALLEST_RATING_WATTS = Math.min(...LISTED_RATINGS_WATTS);
 
-// Descending, so that the higher rating is kept where two labels would collide.
-const RATING_GUIDES = [...LISTED_RATINGS_WATTS].reverse().map((watts): ChartGuide => ({
-  kind: 'rating',
-  axis: 'y',
-  value: watts,
-  label: `${formatRating(watts)} rating`,
-}));
-
 interface LitEmitter extends Emitter {
   /** Returns the load with the resistance that passes exactly `amps`. */
   calculateLoad: (amps: number) => BranchLoad;
@@ -72,6 +64,19 @@ function calculatePowerAxisEnd(highestWatts: number): number {
   return POWER_AXIS_FACTOR * Math.max(highestWatts, canShowRating ? SMALLEST_RATING_WATTS : 0);
 }
 
+/** Descending, so that the higher rating wins a collision. Near the origin a full label would cross the lines. */
+function listRatingGuides(axisEndWatts: number): ChartGuide[] {
+  return [...LISTED_RATINGS_WATTS].reverse().map((watts, index) => {
+    const hasFullLabel = index === 0 || watts > axisEndWatts / 3;
+    return {
+      kind: 'rating',
+      axis: 'y',
+      value: watts,
+      label: `${formatRating(watts)}${hasFullLabel ? ' rating' : ''}`,
+    };
+  });
+}
+
 /** Names the rating that suits every channel. It includes the calculators' safety factor, unlike the guides. */
 function recommendRating(emitters: readonly LitEmitter[], amps: number): string {
   const watts = Math.max(...emitters.map(({ calculateLoad }) => calculateLoad(amps).ratingWatts));
@@ -105,6 +110,7 @@ export function buildPowerCurrentSpec(led: Led, supplyVolts: number, eSeries: ES
   const highestWatts = Math.max(
     ...series.map(({ calculateValue }) => calculateValue(xAxis.defaultRange.max) ?? 0),
   );
+  const axisEndWatts = calculatePowerAxisEnd(highestWatts);
   const condition = `with the supply at ${formatEnteredQuantity(supplyVolts, 'V')}`;
 
   return {
@@ -113,11 +119,11 @@ export function buildPowerCurrentSpec(led: Led, supplyVolts: number, eSeries: ES
     yAxis: {
       quantityName: 'Power',
       unit: 'W',
-      defaultRange: { min: 0, max: calculatePowerAxisEnd(highestWatts) },
+      defaultRange: { min: 0, max: axisEndWatts },
     },
     condition,
     series,
-    guides: [...listMaxCurrentGuides(emitters, 'x'), ...RATING_GUIDES],
+    guides: [...listMaxCurrentGuides(emitters, 'x'), ...listRatingGuides(axisEndWatts)],
     markers: [],
     getAdvice: (amps) => recommendRating(emitters, amps),
   };

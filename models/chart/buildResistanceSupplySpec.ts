@@ -10,6 +10,7 @@ import {
   calculateEmitterBranch,
   countEarlierOverlaps,
   createSeriesStyle,
+  findLowestForwardVolts,
   listEmitters,
   type Emitter,
 } from './emitters';
@@ -115,7 +116,7 @@ export function buildResistanceSupplySpec(led: Led, supplyRange: Range, eSeries:
     ];
   });
   const highestOhms = Math.max(...series.map(({ calculateValue }) => calculateValue(supplyRange.max) ?? 0));
-  const lowestVolts = Math.min(...emitters.map(({ die }) => die.typicalVolts));
+  const lowestVolts = findLowestForwardVolts(emitters);
   const condition = describeCurrent(emitters);
   const requirements = emitters.map((emitter) => describeRequirement(emitter, supplyRange.max, eSeries));
 

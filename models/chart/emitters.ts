@@ -31,6 +31,10 @@ export function listEmitters(led: Led): Emitter[] {
   }));
 }
 
+export function findLowestForwardVolts(emitters: readonly Emitter[]): number {
+  return Math.min(...emitters.map(({ die }) => die.typicalVolts));
+}
+
 /** Solves one emitter and its resistor at ifTyp, as the calculators do. */
 export function calculateEmitterBranch({ die }: Emitter, supplyVolts: number, eSeries: ESeries): Branch {
   return calculateBranch({

@@ -2,8 +2,13 @@ import { CHART_COLORS } from '@/constants/chart';
 
 import type { ChartSpec, LineAppearance } from './chartTypes';
 
+export interface LegendEntry {
+  name: string;
+  appearance: LineAppearance;
+}
+
 /** Lists each series name, then each column name. A chart with one series needs no legend. */
-export function listLegendEntries({ series }: ChartSpec): [name: string, appearance: LineAppearance][] {
+export function listLegendEntries({ series }: ChartSpec): LegendEntry[] {
   if (series.length === 1) return [];
 
   const appearancesByName = new Map<string, LineAppearance>();
@@ -13,5 +18,5 @@ export function listLegendEntries({ series }: ChartSpec): [name: string, appeara
   for (const { columnName, isDashed } of series) {
     if (columnName) appearancesByName.set(columnName, { color: CHART_COLORS.companionLine, isDashed });
   }
-  return [...appearancesByName];
+  return [...appearancesByName].map(([name, appearance]) => ({ name, appearance }));
 }

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 
-import type { Domain, Point } from './chartTypes';
+import type { ChartSeries, Domain, Point } from './chartTypes';
 
 export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
@@ -41,7 +41,8 @@ function clipEnd(points: readonly Point[], corner: Point): readonly Point[] {
   return inner ? [...points.slice(0, outerIndex), findEdgeCrossing(inner, outer, corner)] : [];
 }
 
-/** Returns the part of a polyline inside `domain`. Neither coordinate of `points` may decrease. */
-export function clipPolyline(points: readonly Point[], { x, y }: Domain): readonly Point[] {
-  return clipEnd(clipStart(points, { x: x.min, y: y.min }), { x: x.max, y: y.max });
+/** Returns the polyline of `series`, clipped to `domain`. Clipping relies on neither coordinate decreasing. */
+export function listVisiblePoints(series: ChartSeries, domain: Domain): readonly Point[] {
+  const { x, y } = domain;
+  return clipEnd(clipStart(series.samplePoints(domain), { x: x.min, y: y.min }), { x: x.max, y: y.max });
 }

@@ -29,6 +29,10 @@ export function calculateVisibleDomain({ xAxis, yAxis }: ChartSpec, viewport: Vi
   };
 }
 
+export function createProjection(spec: ChartSpec, viewport: Viewport, plotSize: Size): Projection {
+  return { domain: calculateVisibleDomain(spec, viewport), plotSize };
+}
+
 /** Maps `min` to 0 and `max` to 1. */
 export function normalizeValue(value: number, { min, max }: Range): number {
   return (value - min) / (max - min);
