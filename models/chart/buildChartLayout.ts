@@ -1,5 +1,5 @@
 import { listTicks, type Tick } from './axisLabels';
-import type { ChartGuide, ChartMarker, ChartSeries, ChartSpec, Domain, Size } from './chartTypes';
+import type { ChartGuide, ChartMarker, ChartSeries, ChartSpec, Domain, Point, Size } from './chartTypes';
 import { listVisiblePoints } from './polyline';
 import {
   createProjection,
@@ -33,13 +33,21 @@ export interface ChartLayout extends Projection {
   markers: ChartMarker[];
 }
 
+/** Omits vertices within 1 pt of the previous one: most steps of a staircase are smaller than that. */
 function buildSeriesPath(series: ChartSeries, projection: Projection): string {
-  return listVisiblePoints(series, projection.domain)
-    .map((point, index) => {
-      const { x, y } = projectPoint(point, projection);
-      return `${index === 0 ? 'M' : 'L'}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
-    })
-    .join('');
+  const { domain, plotSize } = projection;
+  const minXStep = (domain.x.max - domain.x.min) / plotSize.width;
+  const minYStep = (domain.y.max - domain.y.min) / plotSize.height;
+  let path = '';
+  let previousPoint: Point | null = null;
+  for (const point of listVisiblePoints(series, domain)) {
+    if (previousPoint && point.x - previousPoint.x < minXStep && point.y - previousPoint.y < minYStep)
+      continue;
+    const { x, y } = projectPoint(point, projection);
+    path += `${previousPoint ? 'L' : 'M'}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+    previousPoint = point;
+  }
+  return path;
 }
 
 function listGuideLines(guides: readonly ChartGuide[], projection: Projection): GuideLine[] {

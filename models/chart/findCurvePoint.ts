@@ -44,16 +44,22 @@ function findNearestPoint(
   return nearestPoint;
 }
 
-/** Moves `point` to a nearby marker, or else to the nearby x with the fewest digits, so that the readout's x is exact. */
+/** Fewest digits first, on both sides of `value`: the nearest can be out of view or past the end of a line. */
+function listRoundValues(value: number): number[] {
+  const decade = 10 ** Math.floor(Math.log10(value));
+  return DIGIT_COUNTS.flatMap((digitCount) => {
+    const step = decade / 10 ** (digitCount - 1);
+    return [value, value - step, value + step].map((x) => roundToSignificantDigits(x, digitCount));
+  });
+}
+
+/** Moves `point` to a nearby marker or round x, so that the readout shows its x exactly. */
 function snapPoint(point: CurvePoint, spec: ChartSpec, projection: Projection): Point {
   const { series } = point;
   const position = projectPoint(point, projection);
   const candidates = [
     ...spec.markers.map(({ x }) => ({ x, maxDistance: MARKER_SNAP_DISTANCE })),
-    ...DIGIT_COUNTS.map((digitCount) => ({
-      x: roundToSignificantDigits(point.x, digitCount),
-      maxDistance: MAX_ROUNDING_DISTANCE,
-    })),
+    ...listRoundValues(point.x).map((x) => ({ x, maxDistance: MAX_ROUNDING_DISTANCE })),
   ];
   for (const { x, maxDistance } of candidates) {
     const y = series.calculateValue(x);

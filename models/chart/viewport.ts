@@ -11,8 +11,8 @@ export interface Viewport {
 
 export const DEFAULT_VIEWPORT: Viewport = { left: 0, bottom: 0, span: 1 };
 
-export const MIN_SPAN = 1 / 50;
-export const MAX_SPAN = 2;
+const MIN_SPAN = 1 / 50;
+const MAX_SPAN = 2;
 
 // The fraction of the viewport that may lie before the start, or after the end, of a default axis.
 const MAX_LEADING_OVERSCROLL = 0.1;
