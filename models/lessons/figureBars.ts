@@ -17,32 +17,35 @@ function getLedColor({ led, branch }: BranchContext): string {
   return (led ? getLedLight(led) : estimateLedLight(branch.inputs.forwardVolts)).color;
 }
 
+function listStringSegments(
+  context: BranchContext,
+  ledValue: number,
+  resistorValue: number,
+): FigureBar['segments'] {
+  const ledSegment = { value: ledValue, color: getLedColor(context) };
+  const ledSegments = Array.from({ length: context.branch.inputs.seriesCount }, () => ledSegment);
+  return [...ledSegments, { value: resistorValue, color: RESISTOR_COLOR }];
+}
+
 /** Divides the supply voltage between the LEDs of one string and its resistor. */
 export function buildVoltageBar(example: LessonExample): FigureBar {
   const context = solveExample(example);
   const { inputs, load } = context.branch;
-  const ledSegment = { value: inputs.forwardVolts, color: getLedColor(context) };
   return {
     title: formatCount(inputs.seriesCount, 'LED'),
     valueText: `${formatQuantity(load.resistorVolts, 'V')} of headroom`,
-    segments: [
-      ...Array.from({ length: inputs.seriesCount }, () => ledSegment),
-      { value: load.resistorVolts, color: RESISTOR_COLOR },
-    ],
+    segments: listStringSegments(context, inputs.forwardVolts, load.resistorVolts),
   };
 }
 
-/** Divides the supply power between a single LED and its resistor. */
+/** Divides the supply power between the LEDs of one string and its resistor. */
 export function buildPowerBar(title: string, example: LessonExample): FigureBar {
   const context = solveExample(example);
   const { ledWatts, resistorWatts } = context.branch.load;
   return {
     title,
-    valueText: `${resistorWatts.toFixed(2)} W wasted`,
-    segments: [
-      { value: ledWatts, color: getLedColor(context) },
-      { value: resistorWatts, color: RESISTOR_COLOR },
-    ],
+    valueText: `${formatQuantity(resistorWatts, 'W')} wasted`,
+    segments: listStringSegments(context, ledWatts, resistorWatts),
   };
 }
 

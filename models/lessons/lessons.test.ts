@@ -1,9 +1,17 @@
+import { runInNewContext } from 'node:vm';
+
 import { evaluateExample } from '@/models/calculator/evaluateExample';
 import { listWarnings } from '@/models/calculator/listWarnings';
 import { checkRealWorld } from '@/models/realWorld/checkRealWorld';
 
 import { LESSONS } from './lessons';
-import { countWords } from './lessonText';
+import { countWords, parseCalculationSteps } from './lessonText';
+
+/** Evaluates text such as `(5 V − 2 V) ÷ 20 mA` in base units. */
+function evaluateQuantityExpression(text) {
+  const unitlessText = text.replace(/ m[AW]/g, 'e-3').replace(/ (°C\/W|°C|[VAWΩ])/g, '');
+  return runInNewContext(unitlessText.replaceAll('−', '-').replaceAll('×', '*').replaceAll('÷', '/'));
+}
 
 it('numbers the ten lessons from 1 in course order', () => {
   expect(LESSONS.map(({ id }) => id)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
@@ -31,6 +39,18 @@ describe.each(LESSONS)('lesson $id', ({ markdown, figures, cover, example }) => 
     ['"Try it" link', /^\[.+\]\(try-it\)$/gm],
   ])('has one %s', (_description, pattern) => {
     expect(markdown.match(pattern)).toHaveLength(1);
+  });
+
+  it('prints equations that hold within the rounding of three digits', () => {
+    const equations = [...markdown.matchAll(/~~~([^~]+)~~~/g)]
+      .flatMap(([, fenceContent]) => parseCalculationSteps(fenceContent))
+      .map(({ expression, result }) => (expression + result).replace(/ → .+/, '').split(' = '))
+      .filter((sides) => sides.length === 2);
+
+    expect(equations).not.toEqual([]);
+    for (const [left, right] of equations) {
+      expect(evaluateQuantityExpression(left) / evaluateQuantityExpression(right)).toBeCloseTo(1, 2);
+    }
   });
 
   it('uses only valid links to buildable circuits', () => {

@@ -1,12 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, ScrollView } from 'react-native';
-import { Provider as StoreProvider } from 'react-redux';
 
 import { createMemoryStorage } from '@/dev/standIns/memoryStorage';
 import { LESSONS } from '@/models/lessons/lessons';
-import { resetProgress } from '@/models/store/progressSlice';
 import { encodeItems, readStoredItems } from '@/tests/helpers/fixtures';
-import { advanceTime, openTab, pressButton, renderApp, restartApp } from '@/tests/helpers/renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressElement,
+  renderApp,
+  restartApp,
+} from '@/tests/helpers/renderApp';
 
 // With these heights, each 20 pt of offset is 1% of progress.
 const VIEWPORT_HEIGHT = 700;
@@ -174,11 +179,13 @@ describe('recording', () => {
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
   });
 
-  it('does not restore the progress of an open lesson after resetProgress', async () => {
+  it('does not restore the progress of an open lesson after a reset in Settings', async () => {
     const { storage } = await openLessonThree();
     scrollToPct(60);
     await openTab('Calculate');
-    act(() => void screen.UNSAFE_getByType(StoreProvider).props.store.dispatch(resetProgress()));
+    await pressButton('Settings');
+    await pressButton(/^Reset/);
+    await pressElement(screen.getByTestId('dialog-confirm-button'));
     await openTab('Learn');
     layOutLesson();
     await pressButton('Back');

@@ -6,7 +6,7 @@ import { createMemoryStorage } from '@/dev/standIns/memoryStorage';
 import { LESSONS } from '@/models/lessons/lessons';
 import { encodeSettings } from '@/tests/helpers/fixtures';
 import { formatExample } from '@/tests/helpers/lessonNumbers';
-import { enterText, pressButton, renderApp, selectOption } from '@/tests/helpers/renderApp';
+import { enterText, openLink, pressButton, renderApp, selectOption } from '@/tests/helpers/renderApp';
 
 describe.each(LESSONS)('lesson $id', ({ id, figures, example }) => {
   it('draws every figure as one labelled image, without an Image source', async () => {
@@ -76,6 +76,16 @@ describe('navigation', () => {
     await pressButton('Open a calculator');
 
     expect(getPathname()).toBe('/');
+  });
+
+  it('does not stack a second hub on an open calculator', async () => {
+    await renderApp('/');
+    await pressButton(/^Series/);
+    await openLink('/learn/10');
+    await pressButton('Open a calculator');
+
+    expect(screen.getAllByRole('heading', { name: 'Tools', includeHiddenElements: true })).toHaveLength(1);
+    expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
   });
 
   it.each(['0', '11', '2.5', 'ohms'])('leads from the unknown lessonId %s to the list', async (lessonId) => {

@@ -11,6 +11,7 @@ import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
 import { CalculationCard } from './CalculationCard';
 import { LessonTable } from './LessonTable';
 import { MistakeCallout } from './MistakeCallout';
+import { SectionHeading } from './SectionHeading';
 import { TryItButton } from './TryItButton';
 import { LessonFigure } from '../figures/LessonFigure';
 
@@ -49,11 +50,7 @@ const TEXT_RULES: RenderRules = {
       {children}
     </View>
   ),
-  heading2: (node, children) => (
-    <Text key={node.key} role="heading" variant="input" style={styles.heading}>
-      {children}
-    </Text>
-  ),
+  heading2: (node) => <SectionHeading key={node.key} text={getPlainText(node)} />,
   heading3: (node, children) => (
     <Text key={node.key} role="heading" variant="section">
       {children}
@@ -115,7 +112,6 @@ export const LessonMarkdown = memo(function LessonMarkdown({ lesson }: { lesson:
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.card },
-  heading: { marginTop: SPACING.card, marginBottom: -SPACING.tiny },
   strong: { fontFamily: FONT_FAMILIES.semibold },
   list: { gap: SPACING.small },
   listItem: { flexDirection: 'row', gap: SPACING.small },

@@ -10,6 +10,13 @@ import { useTheme } from '@/hooks/useTheme';
 // At the default text size. Below this width for each column, words would break.
 const MIN_COLUMN_WIDTH = 88;
 
+// Added to each column's character count, so that a column of short values keeps a margin.
+const COLUMN_PADDING_CHARACTERS = 3;
+
+function calculateColumnFlex(rows: readonly string[][], columnIndex: number): number {
+  return COLUMN_PADDING_CHARACTERS + Math.max(...rows.map((cells) => cells[columnIndex]?.length ?? 0));
+}
+
 /** The first of `rows` holds the headings. With large text, each row becomes a list of labelled values. */
 export function LessonTable({ rows }: { rows: readonly string[][] }): ReactNode {
   const colors = useTheme();
@@ -19,7 +26,11 @@ export function LessonTable({ rows }: { rows: readonly string[][] }): ReactNode 
 
   function renderCells(cells: string[], variant: 'label' | 'body'): ReactNode {
     return cells.map((cell, index) => (
-      <Text key={index} variant={variant} style={index === 0 ? styles.firstCell : styles.valueCell}>
+      <Text
+        key={index}
+        variant={variant}
+        style={[{ flex: calculateColumnFlex(rows, index) }, index > 0 && styles.valueCell]}
+      >
         {cell}
       </Text>
     ));
@@ -41,7 +52,7 @@ export function LessonTable({ rows }: { rows: readonly string[][] }): ReactNode 
               {hasColumns ? (
                 renderCells(cells, 'body')
               ) : (
-                <Text style={styles.firstCell}>{labeledCells.join('\n')}</Text>
+                <Text style={styles.stackedCells}>{labeledCells.join('\n')}</Text>
               )}
             </View>
           </Fragment>
@@ -53,6 +64,6 @@ export function LessonTable({ rows }: { rows: readonly string[][] }): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.card, paddingVertical: 9 },
-  firstCell: { flex: 1.4 },
-  valueCell: { flex: 1, textAlign: 'right' },
+  stackedCells: { flex: 1 },
+  valueCell: { textAlign: 'right' },
 });

@@ -109,7 +109,8 @@ describe('lesson 9', () => {
   it('prints the calculator’s results in the worked example', () => {
     const result = formatExample(example);
 
-    expect(markdown).toContain(`${result.resistanceFormula} → ${result.snapped}`);
+    expect(markdown).toContain(result.resistanceFormula);
+    expect(markdown).toContain(`${result.exact} → ${result.snapped}`);
     expect(markdown).toContain(`${result.resistorVoltage} ÷ ${result.snapped} = ${result.current}`);
     expect(markdown).toContain(`1.8 V × 0.29 A = ${result.load.resistorWatts.toFixed(2)} W`);
     expect(markdown).toContain(`1.04 W → ${result.rating}`);

@@ -12,11 +12,11 @@ const example: LessonExample = {
 const markdown = `
 Choosing a resistor takes three numbers: the supply voltage, the LED’s forward voltage and the current you want. One rule ties them together. **Ohm’s law** says that a resistor’s value is the voltage across it divided by the current through it.
 
-## Worked example: a red LED on 5 V
+## Worked example: A red LED on 5 V
 
 A red LED keeps about 2 V for itself. On a 5 V supply that leaves **3 V** across the resistor, and the resistor turns those 3 V into a current. Say you want 20 mA. The sum needs amps, so divide by 1000 to get 0.02 A.
 
-![The LED takes its share first. The resistor gets what is left.](red-circuit)
+![The LED takes its share. The resistor gets the rest.](red-circuit)
 
 ~~~
 (5 V − 2 V) ÷ 0.02 A = 150 Ω
@@ -32,7 +32,7 @@ When your answer falls between two values, take the larger one. A little less cu
 
 A white LED on 9 V needs 290 Ω for 20 mA. The nearest E12 value is 270 Ω, but that lets 21.5 mA through. Go up to 330 Ω and you get 17.6 mA, which looks just the same.
 
-![The resistor for that white LED on any supply. The E12 steps never dip below the exact value.](standard-values)
+![The resistor for that white LED from 5 V to 12 V. The E12 steps never dip below the exact value.](standard-values)
 
 ## 20 mA is often far too bright
 
@@ -51,7 +51,7 @@ Datasheets quote 20 mA because that is where the maker tests the LED. It is not 
 
 If a microcontroller pin powers the LED, the pin has a limit of its own, and it may be well under the LED’s. Nothing in the pin enforces that limit. Your resistor has to.
 
-| Board | Pin | Stay within |
+| Board | Pin | Limit |
 | --- | --- | --- |
 | Arduino Uno R3 | 5 V | 20 mA |
 | Arduino Uno R4 | 5 V | 8 mA |
@@ -60,7 +60,7 @@ If a microcontroller pin powers the LED, the pin has a limit of its own, and it 
 | Raspberry Pi 4 | 3.3 V | 8 mA |
 | micro:bit | 3.3 V | 5 mA |
 
-The two Raspberry Pi figures assume the highest drive setting, so aim lower. Choose your board from a calculator’s supply presets and Ohmlight checks the limit for you. For more current, let the pin switch a transistor.
+The two Raspberry Pi figures need the pin set to its highest drive strength, so aim lower. Choose your board from a calculator’s supply presets and Ohmlight checks the limit for you. For more current, let the pin switch a transistor.
 
 > ### Dividing by 20 instead of 0.02
 >
@@ -88,6 +88,6 @@ export const CHOOSING_THE_RESISTOR: Lesson = {
     options: ['200 Ω', '680 Ω', '750 Ω'],
     answerIndex: 2,
     explanation:
-      'The sum is (9 V − 2 V) ÷ 0.01 A = 700 Ω. The next value up is 750 Ω, which gives 9.33 mA. Although 680 Ω is nearer, it lets 10.3 mA through.',
+      'The sum is (9 V − 2 V) ÷ 0.01 A = 700 Ω. The next E24 value up is 750 Ω, which gives 9.33 mA. Although 680 Ω is nearer, it lets 10.3 mA through.',
   },
 };

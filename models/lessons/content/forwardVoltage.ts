@@ -13,7 +13,7 @@ Put a meter across a lit red LED and it reads about 2 V, whether the supply is 5
 
 ## Colour sets the voltage
 
-Blue light carries more energy than red, so it takes a harder push to make. White LEDs are blue ones under a yellow coating, which is why the two match. Green comes in two kinds: an older, yellowish one and a deeper “true green”.
+Blue light carries more energy than red, so it takes a harder push to make. White LEDs are blue ones under a yellow coating, which is why the two match. Green comes in two kinds: an older, yellowish one and a deeper “true green”. These figures are for 20 mA.
 
 | 5 mm LED | Typical | Range |
 | --- | --- | --- |
@@ -34,7 +34,7 @@ Raise the voltage slowly and for a long time nothing happens. Then the current s
 
 So you never try to give an LED exactly the right voltage. You give it more than it needs and let a resistor take the difference. That spare voltage is called **headroom**.
 
-## Worked example: a blue LED
+## Worked example: A blue LED
 
 You want 10 mA through a blue LED on a 5 V supply. What if your LED turns out to need 3 V instead of 3.2 V?
 
@@ -52,13 +52,15 @@ You would never see the difference. With plenty of headroom, the resistor stays 
 
 > ### A blue LED on a 3.3 V pin
 >
-> That leaves 0.1 V of headroom, which is less than the LEDs vary. The sum gives 10 Ω, but on an ESP32 pin the real current could be anywhere from about 2 mA to 23 mA. For a steady brightness, choose red or yellow, or run the blue LED from 5 V and switch it with a transistor.
+> Many microcontroller boards give only 3.3 V. That leaves 0.1 V of headroom, and blue LEDs vary by more than that. The sum gives 10 Ω, but on an ESP32 pin the real current could be anywhere from about 2 mA to 23 mA. For a brightness you can count on, choose red or yellow. Or run the blue LED from 5 V, with a transistor as a switch for the pin to control.
 
 ## Backwards, and on AC
 
 An LED blocks current in reverse, but most are rated for only 5 V that way round. Alternating current (AC), from a doorbell or model railway transformer, reverses many times a second, and 12 V AC peaks at about 17 V. The resistor is no help: with no current flowing, it takes no voltage.
 
-Fit an ordinary diode, such as a 1N4148, across the LED and facing the opposite way. It carries the reverse current and leaves the LED with less than 1 V. This is for low-voltage AC only. **Never connect these circuits to the mains.**
+Fit an ordinary diode, such as a 1N4148, across the LED and facing the opposite way. It carries the reverse current and leaves the LED with less than 1 V. Work out the resistor from the peak voltage.
+
+This is for low-voltage AC only. **Never connect these circuits to the mains.**
 
 ![The diode’s striped end goes to the LED’s anode.](ac-protection)
 `;

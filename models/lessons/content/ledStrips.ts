@@ -8,13 +8,13 @@ const example: LessonExample = {
 };
 
 const markdown = `
-Look closely at a 12 V strip and you will spot an old friend. The tiny black blocks between the LEDs are resistors. Every three LEDs and their resistor form a string, called a **segment**, and all the segments are in parallel. It is the matrix from lesson 7, sold by the metre.
+Look closely at a 12 V strip and you will spot an old friend. The tiny black blocks between the LEDs are resistors. Every three LEDs and their resistor form a string, called a **segment**, and all the segments are in parallel. It is the matrix from lesson\u00A07, sold by the metre.
 
 ![Three segments of a white 12 V strip.](segment-circuit)
 
 So a strip needs **no extra resistor**. Cut it only at the marked copper pads, and connect it to a regulated supply of the voltage printed on it. Your job is to make sure that supply can deliver enough current.
 
-## Worked example: a five-metre reel
+## Worked example: A five-metre reel
 
 A common white strip has 60 LEDs per metre, which makes 20 segments. Say each LED needs 3 V and the resistors are marked 151, for 150 Ω.
 
@@ -27,9 +27,9 @@ Add a quarter in reserve: 2 A × 1.25 = 2.5 A
 
 Buy a 12 V supply rated for at least 2.5 A, or 30 W. More amps do no harm, because the strip takes only what it needs. More volts do: on a car’s 14.4 V, the same sum gives 36 mA for each segment.
 
-[This is one metre. Double the strings to make it two.](try-it)
+[One metre is 20 strings. Double them and watch the total current.](try-it)
 
-Brighter strips, with the larger 5050 LEDs, draw three times as much. Stick them to an aluminium channel to keep them cool, and never leave any strip lit on its reel.
+Brighter strips, with the larger 5050 LEDs, draw up to three times as much. Stick them to an aluminium channel to keep them cool, and never leave any strip lit on its reel.
 
 ## Addressable strips
 
@@ -39,11 +39,11 @@ Allow 20 mA for each colour, or 60 mA for a pixel at full white. With 60 pixels 
 
 ![Current for one metre of 60 LEDs at full brightness.](current-bars)
 
-To wire one up:
+Wire one up with the power off:
 
 1. Join the grounds of the strip, the supply and the controller.
-2. Put a capacitor of about 1000\u00A0µF across the strip’s power pads, with its striped side to ground.
-3. Connect your data pin to DIN through about 330 Ω. The arrows on the strip point away from that end.
+2. Put a 1000\u00A0µF capacitor, rated 6.3 V or more, across the strip’s power pads, with its striped side to ground. It softens the surge at switch-on.
+3. Connect your data pin to DIN through about 330 Ω, which protects the first pixel. The arrows on the strip point away from that end.
 4. With a 3.3 V board, add a level shifter to raise the data signal to 5 V.
 
 > ### Powering the strip from the board
@@ -80,6 +80,6 @@ export const LED_STRIPS: Lesson = {
     options: ['5 V, 1 A', '5 V, 4 A', '12 V, 4 A'],
     answerIndex: 1,
     explanation:
-      'The strip can draw 50 × 60 mA = 3 A, and a quarter in reserve makes 3.75 A. A 1 A supply would sag or shut down, and 12 V would destroy the pixels.',
+      'The strip can draw 50 × 60 mA = 3 A, and a quarter in reserve makes 3.75 A. The 1 A supply would sag or shut down, and 12 V would destroy the pixels.',
   },
 };

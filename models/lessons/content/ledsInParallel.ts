@@ -28,7 +28,7 @@ Three red LEDs on 5 V need 150 Ω each for 20 mA, and draw 60 mA together. If on
 
 On paper, a single 51 Ω resistor could feed all three. It would set the total current well enough. What it cannot do is decide how that current divides.
 
-LEDs wired directly side by side all have the same voltage across them, yet no two need quite the same. Remember the steep curve in lesson 2: the LED that needs the least voltage takes far more than its share.
+LEDs wired directly side by side all have the same voltage across them, yet no two need quite the same. Remember the steep curve in lesson\u00A02: the LED that needs the least voltage takes far more than its share.
 
 ![Estimated currents in three red LEDs whose forward voltages are 1.9 V, 2 V and 2.1 V.](sharing-bars)
 
@@ -42,7 +42,7 @@ Series saves current, and parallel lets you keep adding LEDs. A **matrix** does 
 
 Here a matrix means LEDs that all light together. A dot-matrix display, which switches each dot separately, is wired differently.
 
-## Worked example: a 12-LED lamp
+## Worked example: A 12-LED lamp
 
 You have twelve white LEDs and a 12 V adapter. At 3.2 V each, three fit in a string, so you need four strings.
 

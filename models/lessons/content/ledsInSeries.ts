@@ -15,7 +15,7 @@ Join LEDs in a chain, the short leg of each to the long leg of the next, and the
 
 One resistor looks after the whole string, and it can go anywhere in the chain.
 
-## Worked example: four LEDs on 12 V
+## Worked example: Four LEDs on 12 V
 
 You are making a rear light for a model from four red LEDs and a 12 V adapter. Treat the string as one big LED and carry on as before.
 
@@ -29,7 +29,7 @@ Twice that heat is 160 mW, so a 1/4 W resistor will do nicely.
 
 ![One loop, one resistor and the same current through all four LEDs.](string-circuit)
 
-[Add LEDs one at a time until the supply runs out.](try-it)
+[Add LEDs until the supply runs out.](try-it)
 
 ## How many will fit?
 
@@ -39,7 +39,7 @@ Each LED you add uses voltage that the resistor would have wasted. With one LED 
 
 But the resistor needs some headroom to do its job. A red LED can need anything from 1.8 V to 2.4 V, and in a string those differences add up. Here is how far a planned 20 mA could stray if every part were at its extreme:
 
-| LEDs | Resistor | Real current |
+| LEDs | Resistor | Current |
 | --- | --- | --- |
 | 1 | 510 Ω | 18–21 mA |
 | 3 | 300 Ω | 16–23 mA |

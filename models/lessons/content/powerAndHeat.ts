@@ -1,6 +1,5 @@
-import { buildPowerCurrentSpec } from '@/models/chart/buildPowerCurrentSpec';
-import { getCatalogPart } from '@/models/led/catalog';
-
+import { buildPowerBar } from '../figureBars';
+import { deriveExample } from '../lessonExample';
 import type { Lesson, LessonExample } from '../lessonTypes';
 
 const example: LessonExample = {
@@ -11,7 +10,7 @@ const example: LessonExample = {
 const markdown = `
 A resistor can have exactly the right number of ohms and still burn out. All the energy it keeps from the LED turns into heat, and a small resistor can only shed so much.
 
-That heat is measured as **power**, in watts (W) or milliwatts (mW). To find it, multiply the voltage across the resistor by the current through it. For the red LED on 5 V in the last lesson, it is too little to worry about:
+That heat is measured as **power**, in watts (W) or milliwatts (mW). To find it, multiply the voltage across the resistor by the current through it. Volts times milliamps gives milliwatts. For the red LED on 5 V in the last lesson, the heat is too little to worry about:
 
 ~~~
 3 V × 20 mA = 60 mW
@@ -27,7 +26,7 @@ The **power rating** is the most heat a resistor can handle continuously. The co
 
 At its full rating, a resistor can be too hot to touch. The rating also assumes open air, not a sealed box in the sun. So choose a rating of **at least twice** the heat you expect, as Ohmlight does. A higher rating is always fine, and does not change the current.
 
-## Worked example: a light in a car
+## Worked example: A light in a car
 
 You want a red LED on the dashboard, at 20 mA. A car battery is called 12 V, but with the engine running it charges at about **14.4 V**. That is the voltage to design for.
 
@@ -45,17 +44,17 @@ A 1/4 W resistor would sit right at its limit, behind a hot dashboard. Buy the 1
 
 > ### Designing for 12 V in a car
 >
-> For 12 V you would choose 510 Ω and expect 196 mW. Start the engine and the current climbs to 24.3 mA, and the heat to 301 mW. A fifth more voltage has made over half as much heat again, which is too much for a 1/4 W resistor.
+> For 12 V you would choose 510 Ω and expect 196 mW. Start the engine and the current climbs to 24.3 mA, and the heat to 301 mW. That is over 50% more heat from 20% more voltage, and too much for a 1/4 W resistor.
 
 ## Three ways to run cooler
 
 In our example the LED gets just 40 mW. The resistor wastes more than six times that.
 
-![On 14.4 V, the resistor takes far more power than the LED at any current.](power-chart)
-
 - **Use less current.** Aim for 5 mA and the resistor becomes 2.7 kΩ, with only 56.9 mW to shed.
 - **Use a lower supply**, if you have one. It leaves less voltage to get rid of.
-- **Put more LEDs in series.** The spare voltage then makes light instead of heat. Lesson 6 shows how.
+- **Put more LEDs in series.** The spare voltage then makes light instead of heat. Lesson\u00A06 shows how.
+
+![Where the power goes. Each red block is an LED, and the rest heats the resistor.](power-bars)
 
 If a resistor turns brown or smells hot, switch off and let it cool before you touch it. Then replace it with one of a higher rating.
 `;
@@ -70,7 +69,15 @@ export const POWER_AND_HEAT: Lesson = {
   figures: {
     'resistor-sizes': { kind: 'resistorSizes', ohms: 620 },
     'car-circuit': { kind: 'circuit', example },
-    'power-chart': { kind: 'chart', chart: buildPowerCurrentSpec(getCatalogPart('5mm-red'), 14.4, 'E24') },
+    'power-bars': {
+      kind: 'bars',
+      bars: [
+        buildPowerBar('Our example', example),
+        buildPowerBar('Only 5 mA', deriveExample(example, { ifMa: '5' })),
+        buildPowerBar('A 5 V supply', deriveExample(example, { supplyPreset: 'usb' })),
+        buildPowerBar('Four in series', { type: 'series', params: { ...example.params, n: '4' } }),
+      ],
+    },
   },
   question: {
     prompt: 'The voltage across a resistor doubles. What happens to the heat it makes?',

@@ -18,9 +18,9 @@ Find the gold or silver band and hold it on the right. Then read from the left:
 2. The third is the **multiplier**. Think of it as the number of zeros to add.
 3. The last is the **tolerance**, or how far the real value may be from the marked one. Gold is ±5% and silver is ±10%.
 
-Below 10 Ω the multiplier is gold, which divides by ten. So yellow, violet, gold, gold is 4.7 Ω.
+From 1 Ω to 9.1 Ω the multiplier is gold, which divides by ten. So yellow, violet, gold, gold is 4.7 Ω.
 
-## Worked example: one from the drawer
+## Worked example: One from the drawer
 
 You pick up a resistor marked yellow, violet, brown, gold. Yellow is 4 and violet is 7, which makes 47. Brown adds one zero.
 
@@ -45,9 +45,9 @@ The same 470 Ω now reads yellow, violet, black, black, brown. The digits are 4,
 
 > ### Reading five bands backwards
 >
-> Brown is both the digit 1 and the ±1% tolerance, so many resistors have brown at both ends. Brown, black, black, red, brown is 10 kΩ. From the wrong end it is 120 Ω, which is just as believable. Look for a wider gap before the tolerance band, and keep that end on the right.
+> Brown is both the digit 1 and the ±1% tolerance, so many resistors have brown at both ends. One marked brown, black, black, red, brown is 10 kΩ. From the wrong end it is 120 Ω, which is just as believable. Look for a wider gap before the tolerance band, and keep that end on the right.
 
-![The same five colours in opposite orders. Only the gap tells you where to start.](reversed-bands)
+![The same five colours in opposite orders. The gap can be subtle, so measure if you are unsure.](reversed-bands)
 
 ## Numbers instead of colours
 

@@ -24,14 +24,14 @@ Three LEDs would need six legs, so the maker joins one side of all three. That s
 
 Either the cathodes or the anodes can be joined. That decides whether a colour lights when its microcontroller pin is high (at the supply voltage) or low (at ground).
 
-| Common pin | Goes to | Lights when |
+| Common | Goes to | Lights when |
 | --- | --- | --- |
 | Cathode | Ground | Pin is high |
 | Anode | Positive | Pin is low |
 
 The two kinds look identical. To find out which you have, connect the longest leg to ground, then connect any other leg to 5 V through a 1 kΩ resistor. If it lights, you have a **common cathode**. If it only lights with the two wires swapped, it is a **common anode**.
 
-## Worked example: three resistors
+## Worked example: Three resistors
 
 You want 15 mA for each colour from 5 V, which suits the pins of an Arduino Uno R3. Red needs 2 V, while green and blue need 3.2 V. Treat them as three separate LEDs.
 
@@ -41,7 +41,7 @@ Green and blue, one each: (5 V − 3.2 V) ÷ 0.015 A = 120 Ω
 Current with all three lit: 3 × 15 mA = 45 mA
 ~~~
 
-![Common cathode: the three colours share the path to ground.](common-cathode)
+![Common cathode: the three colours share the path to ground. The disc shows their mix, a dimmed white.](common-cathode)
 
 A common-anode LED takes exactly the same resistors. Only the wiring changes.
 

@@ -6,9 +6,9 @@ const example: LessonExample = {
 };
 
 const markdown = `
-LED stands for **light-emitting diode**. Look into a clear one and you will see a tiny metal cup. In it sits a chip about the size of a grain of salt. Pass a current through that chip and it glows. The plastic around it just protects it and shapes the beam.
+LED stands for **light-emitting diode**. Look into a clear one and you will see a tiny metal cup. In it sits a chip about the size of a grain of salt. Pass a current through that chip and it glows. The plastic is only there to protect it and shape the beam.
 
-![The package changes with the job, but all three follow the same rules.](packages)
+![Some have legs, and surface-mount (SMD) ones are soldered flat. They all follow the same rules.](packages)
 
 ## Three words you will need
 
@@ -28,11 +28,11 @@ Put an LED in backwards and it stays dark. At 5 V or less that rarely does any h
 
 ## It cannot limit its own current
 
-A torch bulb takes only the current it needs. An LED has no such self-control. Once it has enough voltage to light, it passes nearly all the current the supply can give, and the chip overheats.
+A torch bulb takes only the current it needs. An LED has no such self-control. Give it a little more voltage than it needs and the current soars, until the chip overheats.
 
 The cure is a **resistor** in the same loop. The LED takes the voltage it needs, the resistor takes the rest, and the resistor’s value sets the current. More ohms means less current and a dimmer LED.
 
-## Worked example: your first circuit
+## Worked example: Your first circuit
 
 Take a red LED and a 5 V supply, such as the 5 V pin of an Arduino. The LED needs about 2 V, and 10 mA (0.01 A) will light it well.
 
