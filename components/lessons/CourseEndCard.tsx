@@ -22,9 +22,9 @@ export function CourseEndCard({ title }: { title: string }): ReactNode {
           <Text role="heading" variant="section">
             {title}
           </Text>
-          <Text color="textSecondary">Time to light up something of your own.</Text>
+          <Text color="textSecondary">Now build something of your own.</Text>
         </View>
-        <Button title="Open a calculator" variant="secondary" onPress={() => router.navigate('/')} />
+        <Button title="Go to the calculators" variant="secondary" onPress={() => router.navigate('/')} />
       </CardSection>
     </Card>
   );

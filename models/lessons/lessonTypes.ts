@@ -52,7 +52,8 @@ export interface Lesson {
   summary: string;
   cover: CoverSpec;
   /**
-   * Level 2 headings, paragraphs, bold text, lists and tables, plus four blocks:
+   * Level 2 headings, one-line paragraphs, bold text, lists and tables, with these conventions:
+   * - In `## Worked example: Title`, the part before the colon becomes an overline.
    * - `![Caption](figure-id)` draws `figures['figure-id']`.
    * - `[Hint](try-it)` is the button that opens `example`.
    * - A `~~~` fence is a calculation, with one `Optional title: formula` step on each line.

@@ -73,7 +73,7 @@ describe('navigation', () => {
 
   it('leads from the last lesson to the calculators', async () => {
     const { getPathname } = await renderApp('/learn/10');
-    await pressButton('Open a calculator');
+    await pressButton('Go to the calculators');
 
     expect(getPathname()).toBe('/');
   });
@@ -82,7 +82,7 @@ describe('navigation', () => {
     await renderApp('/');
     await pressButton(/^Series/);
     await openLink('/learn/10');
-    await pressButton('Open a calculator');
+    await pressButton('Go to the calculators');
 
     expect(screen.getAllByRole('heading', { name: 'Tools', includeHiddenElements: true })).toHaveLength(1);
     expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();

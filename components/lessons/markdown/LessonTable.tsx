@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 const MIN_COLUMN_WIDTH = 88;
 
 // Added to each column's character count, so that a column of short values keeps a margin.
-const COLUMN_PADDING_CHARACTERS = 3;
+const COLUMN_PADDING_CHARACTERS = 6;
 
 function calculateColumnFlex(rows: readonly string[][], columnIndex: number): number {
   return COLUMN_PADDING_CHARACTERS + Math.max(...rows.map((cells) => cells[columnIndex]?.length ?? 0));

@@ -1,6 +1,7 @@
 import { evaluateExample } from '@/models/calculator/evaluateExample';
 import { calculateMaxSeriesCount } from '@/models/circuit/calculateBranch';
 import { getCatalogPart } from '@/models/led/catalog';
+import { calculateStripPower, formatSupply } from '@/models/led/stripPower';
 import { findSupplyPreset } from '@/models/supply/supplyPreset';
 import { formatExample } from '@/tests/helpers/lessonNumbers';
 import { formatQuantity } from '@/utils/formatQuantity';
@@ -140,6 +141,22 @@ describe('lesson 10', () => {
     expect(markdown).toContain(`(12 V − 3 × 3 V) ÷ ${snapped} = ${current}`);
     expect(markdown).toContain(`20 × ${current} = ${totalCurrent}`);
     expect(markdown).toContain(`5 × ${totalCurrent} = 2 A`);
+  });
+
+  it('recommends the same supply as the strip’s datasheet', () => {
+    const { amps, requiredAmps, supply } = calculateStripPower(
+      getCatalogPart('12v-strip-3528-warm-white').strip,
+      5,
+    );
+
+    expect(markdown).toContain(`${amps} A × 1.2 = ${requiredAmps} A → ${supply.amps} A`);
+    expect(markdown).toContain(`${formatSupply(supply)} supply, which may be labelled ${supply.watts} W`);
+  });
+
+  it('has the datasheet’s supply for 50 pixels as its answer', () => {
+    const { supply } = calculateStripPower(getCatalogPart('ws2812-strip-60').strip, 50 / 60);
+
+    expect(question.options[question.answerIndex]).toBe(formatSupply(supply));
   });
 
   it('quotes the segment current at 14.4 V', () => {

@@ -22,10 +22,10 @@ A common white strip has 60 LEDs per metre, which makes 20 segments. Say each LE
 One segment: (12 V − 3 × 3 V) ÷ 150 Ω = 20 mA
 One metre: 20 × 20 mA = 400 mA
 Five metres: 5 × 400 mA = 2 A
-Add a quarter in reserve: 2 A × 1.25 = 2.5 A
+Add 20% spare and round up: 2 A × 1.2 = 2.4 A → 3 A
 ~~~
 
-Buy a 12 V supply rated for at least 2.5 A, or 30 W. More amps do no harm, because the strip takes only what it needs. More volts do: on a car’s 14.4 V, the same sum gives 36 mA for each segment.
+Buy a 12 V, 3 A supply, which may be labelled 36 W. More amps do no harm, because the strip takes only what it needs. More volts do: on a car’s 14.4 V, the same sum gives 36 mA for each segment.
 
 [One metre is 20 strings. Double them and watch the total current.](try-it)
 
@@ -55,6 +55,8 @@ Wire one up with the power off:
 The strip’s thin copper has resistance too, so the far end gets less voltage. White strips grow dimmer along their length. WS2812 pixels drift from white towards orange, because blue and green run short of voltage before red does.
 
 The cure is to feed in power at more than one point. Feed a 12 V run longer than 5 m from both ends, and a WS2812 strip every metre or two. Use wire thick enough for the current, with a fuse close to the supply.
+
+Open any strip in the **Library** and enter your length to see the supply it needs.
 `;
 
 export const LED_STRIPS: Lesson = {
@@ -80,6 +82,6 @@ export const LED_STRIPS: Lesson = {
     options: ['5 V, 1 A', '5 V, 4 A', '12 V, 4 A'],
     answerIndex: 1,
     explanation:
-      'The strip can draw 50 × 60 mA = 3 A, and a quarter in reserve makes 3.75 A. The 1 A supply would sag or shut down, and 12 V would destroy the pixels.',
+      'The strip can draw 50 × 60 mA = 3 A, and 20% spare makes 3.6 A. The 1 A supply would sag or shut down, and 12 V would destroy the pixels.',
   },
 };

@@ -36,7 +36,7 @@ LEDs wired directly side by side all have the same voltage across them, yet no t
 >
 > It often looks fine on the first day. But here the greediest LED takes about 38 mA, well over its 30 mA limit. It warms up, its voltage drops, and it takes even more. If it burns out, its share goes to the others and they follow. Resistors cost pennies, so give every branch its own.
 
-## The best of both: a matrix
+## The best of both
 
 Series saves current, and parallel lets you keep adding LEDs. A **matrix** does both. You make strings as long as the supply allows, give each string one resistor, and connect the strings in parallel.
 
