@@ -16,7 +16,7 @@ export const CHART_TEXT_STYLES = {
   value: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 18 },
 } as const;
 
-/** The room for tick labels and the x-axis title around the plot. It fits text at CHART_MAX_FONT_SCALE. */
+/** The space for tick labels and the x-axis title around the plot. It fits text at CHART_MAX_FONT_SCALE. */
 export const PLOT_INSETS = { left: 48, top: 10, right: 16, bottom: 46 } as const;
 export const CHART_MAX_FONT_SCALE = 1.2;
 

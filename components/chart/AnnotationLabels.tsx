@@ -13,7 +13,7 @@ const MARKER_GAP = 16;
 const VERTICAL_GAP = 3;
 const MAX_LINE_HEIGHT = 22;
 // A guide's label may extend into the plot's right inset.
-const MIN_GUIDE_LABEL_ROOM = 72;
+const MIN_GUIDE_LABEL_SPACE = 72;
 
 function positionLeftOf(x: number, { width }: Size): TextStyle {
   return { right: width - x, textAlign: 'right' };
@@ -30,12 +30,12 @@ function positionBelow(y: number): TextStyle {
 /** Every series rises to the right, so labels stay at the top or the left of the plot. */
 function positionGuideLabel({ axis, position }: GuideLine, plotSize: Size): TextStyle[] {
   if (axis === 'y') {
-    const hasRoomAbove = position > MAX_LINE_HEIGHT / 2;
-    return [{ left: GUIDE_GAP }, hasRoomAbove ? positionAbove(position, plotSize) : positionBelow(position)];
+    const hasSpaceAbove = position > MAX_LINE_HEIGHT / 2;
+    return [{ left: GUIDE_GAP }, hasSpaceAbove ? positionAbove(position, plotSize) : positionBelow(position)];
   }
-  const hasRoomOnRight = plotSize.width - position > MIN_GUIDE_LABEL_ROOM;
+  const hasSpaceOnRight = plotSize.width - position > MIN_GUIDE_LABEL_SPACE;
   return [
-    hasRoomOnRight ? { left: position + GUIDE_GAP } : positionLeftOf(position - GUIDE_GAP, plotSize),
+    hasSpaceOnRight ? { left: position + GUIDE_GAP } : positionLeftOf(position - GUIDE_GAP, plotSize),
     positionBelow(0),
   ];
 }

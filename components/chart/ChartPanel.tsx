@@ -4,10 +4,10 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { BOARD_COLORS, RADII, SPACING } from '@/constants/theme';
 import { formatAxisTitle } from '@/models/chart/axisLabels';
 import type { ChartSpec } from '@/models/chart/chartTypes';
-import { listLegendEntries } from '@/models/chart/listLegendEntries';
+import { listLegendGroups } from '@/models/chart/listLegendGroups';
 
 import { ChartText } from './ChartText';
-import { LegendLabel } from './LegendLabel';
+import { LegendGroup } from './LegendGroup';
 
 /** The dark surface of a chart, with the y-axis title and the legend above `children`. */
 export function ChartPanel({
@@ -20,8 +20,8 @@ export function ChartPanel({
     <View style={[styles.panel, style]} {...viewProps}>
       <View testID="chart-header" style={styles.header}>
         <ChartText style={styles.title}>{formatAxisTitle(spec.yAxis)}</ChartText>
-        {listLegendEntries(spec).map((entry) => (
-          <LegendLabel key={entry.name} {...entry} />
+        {listLegendGroups(spec).map((entries, index) => (
+          <LegendGroup key={index} entries={entries} />
         ))}
       </View>
       {children}

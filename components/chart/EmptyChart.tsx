@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { BOARD_COLORS, SPACING } from '@/constants/theme';
 import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
 
-/** Takes the chart's place and says why nothing is plotted. It scrolls when large text overflows it. */
+/** Replaces the chart and says why nothing is plotted. It scrolls when large text overflows it. */
 export function EmptyChart({ title, message }: { title: string; message: string }): ReactNode {
   return (
     <Board testID="empty-chart" style={styles.board}>

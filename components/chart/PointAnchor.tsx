@@ -7,7 +7,7 @@ import type { Point, Size } from '@/models/chart/chartTypes';
 
 const POINT_GAP = 10;
 const EDGE_GAP = SPACING.tiny;
-const PREFERRED_ROOM = { width: 130, height: 100 };
+const PREFERRED_SPACE = { width: 100, height: 70 };
 
 interface PointAnchorProps {
   /** In plot coordinates. */
@@ -25,8 +25,8 @@ export function PointAnchor({ point, chartSize, children }: PointAnchorProps): R
   const top = PLOT_INSETS.top + point.y;
   const right = chartSize.width - left;
   const bottom = chartSize.height - top;
-  const isAbove = top > Math.min(PREFERRED_ROOM.height, bottom);
-  const isOnLeft = isAbove || right < PREFERRED_ROOM.width;
+  const isAbove = top > Math.min(PREFERRED_SPACE.height, bottom);
+  const isOnLeft = isAbove || right < PREFERRED_SPACE.width;
   const spacerOffset = POINT_GAP - EDGE_GAP;
   return (
     <View style={[styles.container, { flexDirection: isAbove ? 'column-reverse' : 'column' }]}>

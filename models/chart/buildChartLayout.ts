@@ -13,6 +13,8 @@ import type { Viewport } from './viewport';
 
 // The height of a guide's label.
 const MIN_GUIDE_SPACING = 20;
+// The label of a rating nearer to 0 W would cross the lines where they meet.
+const MIN_RATING_HEIGHT = 24;
 
 export interface GuideLine extends ChartGuide {
   position: number;
@@ -51,15 +53,15 @@ function buildSeriesPath(series: ChartSeries, projection: Projection): string {
 }
 
 function listGuideLines(guides: readonly ChartGuide[], projection: Projection): GuideLine[] {
+  const lowestRatingPosition = projectValue(0, 'y', projection) - MIN_RATING_HEIGHT;
   const lines: GuideLine[] = [];
-  for (const guide of guides) {
+  for (const guide of guides.filter(({ axis, value }) => isInRange(value, projection.domain[axis]))) {
     const position = projectValue(guide.value, guide.axis, projection);
+    const isNearOrigin = guide.kind === 'rating' && position > lowestRatingPosition;
     const hasCollision = lines.some(
       (line) => line.axis === guide.axis && Math.abs(line.position - position) < MIN_GUIDE_SPACING,
     );
-    if (!hasCollision && isInRange(guide.value, projection.domain[guide.axis])) {
-      lines.push({ ...guide, position });
-    }
+    if (!isNearOrigin && !hasCollision) lines.push({ ...guide, position });
   }
   return lines;
 }

@@ -10,7 +10,7 @@ export interface Projection {
   plotSize: Size;
 }
 
-/** Subtracts the room for the axis labels. The result is at least 1 × 1, so that it is a valid divisor. */
+/** Subtracts the space for the axis labels. The result is at least 1 × 1, so that it is a valid divisor. */
 export function calculatePlotSize({ width, height }: Size): Size {
   return {
     width: Math.max(1, width - PLOT_INSETS.left - PLOT_INSETS.right),

@@ -10,6 +10,7 @@ import {
   tapChart,
 } from '@/tests/helpers/chartGestures';
 import { createCustomLedFixture, encodeItems, encodeSettings } from '@/tests/helpers/fixtures';
+import { searchAndPressLed } from '@/tests/helpers/libraryHelpers';
 import { advanceTime, enterText, openLink, openTab, pressButton, renderApp } from '@/tests/helpers/renderApp';
 
 const DEFAULT_TICK_LABELS = { x: ['0', '0.5', '1', '1.5', '2', '2.5'], y: ['0', '10', '20', '30', '40'] };
@@ -198,6 +199,36 @@ describe('parameters', () => {
     await renderApp('/graphs?ledRef=5mm-flashing-red');
 
     expect(screen.getByTestId('empty-chart')).toHaveTextContent(/switches it on and off/);
+  });
+});
+
+describe('the plotted LED', () => {
+  it('changes through the picker, with its default axes', async () => {
+    await renderGraphs();
+    await pinchChart(3);
+    await pressButton('Pick LED');
+    await searchAndPressLed('5 mm blue');
+
+    expectVisibleRanges(/^Forward voltage 0 V to 3\.9 V/);
+  });
+
+  it('changes through "View I–V graph" on a datasheet', async () => {
+    await renderApp('/library/5mm-blue');
+    await pressButton('View I–V graph');
+
+    expect(screen.getByTestId('picked-led')).toHaveTextContent(/^5 mm blue/);
+  });
+
+  it('returns to "5 mm red" when the custom LED is deleted', async () => {
+    await renderGraphs('/graphs?ledRef=custom-1', { customLeds: encodeItems([createCustomLedFixture()]) });
+    await pinchChart(3);
+    await openLink('/library/custom-1');
+    await pressButton('Delete LED');
+    await pressButton('Delete');
+    await openTab('Graphs');
+
+    expect(screen.getByTestId('picked-led')).toHaveTextContent(/^5 mm red/);
+    expect(readTickLabels()).toEqual(DEFAULT_TICK_LABELS);
   });
 });
 
