@@ -4,7 +4,8 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { summarizeRatings } from '@/models/led/describeLed';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { summarizeRatings, summarizeTypicalPoint } from '@/models/led/describeLed';
 import type { Led } from '@/models/led/ledSchema';
 import type { PickerTarget } from '@/models/led/pickerTarget';
 import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
@@ -13,6 +14,14 @@ import { LedThumbnail } from './LedThumbnail';
 
 // With less room for the text, the button wraps onto its own line.
 const MIN_TEXT_WIDTH = 100;
+
+// In a narrower card the full subtitle would wrap and push the result down.
+const MIN_FULL_SUBTITLE_WIDTH = 340;
+
+function getSubtitle(led: Led | null, isNarrow: boolean): string {
+  if (led === null) return isNarrow ? 'Or pick yours' : 'Pick one to fill in its values';
+  return isNarrow ? summarizeTypicalPoint(led) : summarizeRatings(led);
+}
 
 interface PickedLedRowProps {
   led: Led | null;
@@ -24,6 +33,7 @@ interface PickedLedRowProps {
 export const PickedLedRow = memo(function PickedLedRow({ led, target }: PickedLedRowProps): ReactNode {
   const router = useRouter();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useContentWidth() < MIN_FULL_SUBTITLE_WIDTH;
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -35,10 +45,10 @@ export const PickedLedRow = memo(function PickedLedRow({ led, target }: PickedLe
       <LedThumbnail led={led} />
       <View accessible testID="picked-led" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="rowTitle" numberOfLines={2}>
-          {led?.name ?? 'Any LED'}
+          {led ? protectUnitSpaces(led.name) : 'Any LED'}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {led ? protectUnitSpaces(summarizeRatings(led)) : 'Pick one to fill in its values'}
+          {protectUnitSpaces(getSubtitle(led, isNarrow))}
         </Text>
       </View>
       <Button title="Pick LED" variant="secondary" size="pill" onPress={openPicker} />

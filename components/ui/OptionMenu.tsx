@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -91,7 +91,7 @@ export function OptionMenu<Value>({
   useImperativeHandle(ref, () => ({ open: () => dropdownRef.current?.open() }));
 
   // The Dropdown mutates its items, so it gets copies. `fieldText` keeps the collapsed field empty.
-  const items = options.map((option) => ({ ...option, fieldText: '' }));
+  const items = useMemo(() => options.map((option) => ({ ...option, fieldText: '' })), [options]);
 
   function selectOption(option: SelectOption<Value>): void {
     dropdownRef.current?.close();

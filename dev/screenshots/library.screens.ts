@@ -49,6 +49,7 @@ captureState('picker', '/calculator/single', { prepare: pressButton('Pick LED') 
 captureState('picker-picked', '/calculator/single?ledRef=5mm-orange', { prepare: pressButton('Pick LED') });
 captureState('picker-rgb', '/calculator/rgb', { prepare: pressButton('Pick LED') });
 captureState('picker-excluded', '/led-picker?target=single', { prepare: enterQuery('neopixel') });
+captureState('picker-partly-excluded', '/led-picker?target=single', { prepare: enterQuery('5050') });
 captureState('picked-led-none', '/calculator/single');
 captureState('picked-led-long-name', '/calculator/rgb?ledRef=5mm-rgb-common-cathode');
 

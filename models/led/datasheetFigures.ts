@@ -7,7 +7,7 @@ import { isLedStrip } from './ledCompatibility';
 import { getLedDie } from './ledDie';
 import type { Led, LedPart } from './ledSchema';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
 }
@@ -21,6 +21,8 @@ const SCOPES_BY_CATEGORY: Partial<Record<LedPart['category'], string>> = {
   'WS2812 strips': 'per pixel',
 };
 
+const FORWARD_VOLTAGE_LABELS = { min: 'Vf min', typical: 'Vf typical', max: 'Vf max' };
+const SUPPLY_LABELS = { min: 'Supply min', typical: 'Supply', max: 'Supply max' };
 const COMMON_PIN_NAMES = { cathode: 'Cathode (−)', anode: 'Anode (+)' };
 
 function formatOptional(value: number | null, format: (value: number) => string): string | null {
@@ -34,22 +36,26 @@ export function describeFigureScope(led: Led): string {
   return scope ? `Typical values ${scope}` : 'Typical values';
 }
 
-/** Lists the voltages and currents. An RGB part has only its limits here, because its channels differ. */
-export function listElectricalFigures(led: Led): Figure[] {
+/** Lists the voltages and the currents in rows of three. An RGB part's voltages belong to its channels. */
+export function listElectricalRows(led: Led): Figure[][] {
   const limits = [
     { label: 'If max', value: formatOptional(led.ifMaxMa, formatMilliamps) ?? MISSING_VALUE },
     { label: 'Peak current', value: formatOptional(led.ifPeakMa, formatMilliamps) ?? MISSING_VALUE },
   ];
-  if (led.isRgb) return limits;
+  if (led.rgbChannels) {
+    const { r, g, b } = led.rgbChannels;
+    return [
+      [...limits, { label: 'All three on', value: formatMilliamps(r.ifTypMa + g.ifTypMa + b.ifTypMa) }],
+    ];
+  }
 
-  const voltageName = isLedStrip(led) ? 'Supply' : 'Vf';
-  return [
-    { label: `${voltageName} min`, value: formatOptional(led.vfMin, formatVolts) ?? MISSING_VALUE },
-    { label: `${voltageName} typical`, value: formatVolts(led.vfTyp) },
-    { label: `${voltageName} max`, value: formatOptional(led.vfMax, formatVolts) ?? MISSING_VALUE },
-    { label: 'If typical', value: formatMilliamps(led.ifTypMa) },
-    ...limits,
+  const labels = isLedStrip(led) ? SUPPLY_LABELS : FORWARD_VOLTAGE_LABELS;
+  const voltages = [
+    { label: labels.min, value: formatOptional(led.vfMin, formatVolts) ?? MISSING_VALUE },
+    { label: labels.typical, value: formatVolts(led.vfTyp) },
+    { label: labels.max, value: formatOptional(led.vfMax, formatVolts) ?? MISSING_VALUE },
   ];
+  return [voltages, [{ label: 'If typical', value: formatMilliamps(led.ifTypMa) }, ...limits]];
 }
 
 function getIntensityLabel(led: Led): string {

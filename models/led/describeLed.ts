@@ -31,11 +31,16 @@ export function describeTypicalPoint(led: Led): { voltage: string; current: stri
   return { voltage: formatSpan(volts, 'V'), current: formatSpan(milliamps, 'mA') };
 }
 
+/** Formats as `2 V · 20 mA`. */
+export function summarizeTypicalPoint(led: Led): string {
+  const { voltage, current } = describeTypicalPoint(led);
+  return `${voltage} · ${current}`;
+}
+
 /** Formats as `2 V · 20 mA · max 30 mA`. */
 export function summarizeRatings(led: Led): string {
-  const { voltage, current } = describeTypicalPoint(led);
-  if (led.ifMaxMa === null || getStripRating(led)) return `${voltage} · ${current}`;
-  return `${voltage} · ${current} · max\u00A0${formatMilliamps(led.ifMaxMa)}`;
+  if (led.ifMaxMa === null || getStripRating(led)) return summarizeTypicalPoint(led);
+  return `${summarizeTypicalPoint(led)} · max\u00A0${formatMilliamps(led.ifMaxMa)}`;
 }
 
 /** Returns the wavelength or the colour temperature, or null when `led` has neither. */

@@ -23,6 +23,7 @@ describe('matching', () => {
     'RED 5 MM',
     '  red,  5-mm ',
     '5mmred',
+    '5mm red diffused',
     'red 5mm LEDs',
     '5.0 millimeter red',
     'T-1 3/4 red',
@@ -41,6 +42,10 @@ describe('matching', () => {
       expect(searchIds(query)).toEqual([]);
     },
   );
+
+  it.each(['0.5 W', '0,5w', '.5 watt'])('finds a half-watt part from "%s"', (query) => {
+    expect(searchIds(query)).toEqual(['2835-cool-white']);
+  });
 
   it('reads a lone "w" after a package code as the start of a word', () => {
     expect(searchIds('0603 w')).toEqual(['0603-white']);

@@ -12,7 +12,7 @@ const CATEGORY_SYNONYMS: Partial<Record<LedPart['category'], string>> = {
   'WS2812 strips': 'ws2812b neopixels pixels addressable argb',
 };
 
-const THROUGH_HOLE = 'through hole throughhole thru tht round dome';
+const THROUGH_HOLE = 'through hole throughhole thru tht round dome clear diffused frosted';
 const SURFACE_MOUNT = 'smd smt surface mount';
 
 const FAMILY_SYNONYMS: Partial<Record<PackageFamily, string>> = {

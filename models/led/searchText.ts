@@ -1,5 +1,7 @@
 const SPELLING_RULES: readonly [RegExp, string][] = [
   [/\bt-?1[ -]?3[/\u2044]4/g, '5mm'],
+  [/\bt-?1\b/g, '3mm'],
+  [/(^| )[.,](\d)/g, ' 0.$2'],
   [/(\d),(\d)/g, '$1.$2'],
   [/(\d)\.0+(?!\d)/g, '$1'],
   [/\b(infra|ultra)[ -](red|violet)/g, '$1$2'],

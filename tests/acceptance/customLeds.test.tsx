@@ -123,6 +123,13 @@ describe('editing', () => {
     expect(app.getPathname()).toBe('/library/10w-white-12v');
   });
 
+  it('opens a saved copy above the list when a link opened the editor', async () => {
+    const app = await renderApp('/led-editor?ledId=5mm-red');
+    await pressAndSettle('Save');
+    await pressButton('Back');
+    expect(app.getPathname()).toBe('/library');
+  });
+
   it('leaves a design’s inputs unchanged when its LED is edited', async () => {
     const { storage } = await renderApp('/led-editor?ledId=custom-1', { storage: createLedStorage() });
     await fillFields({ vfTyp: '3.4' });

@@ -142,6 +142,7 @@ describe('picker', () => {
   it.each([
     ['single', 'ws2812', /^Strips need no resistor/],
     ['array', 'rgb common anode', /pick them in the RGB calculator/],
+    ['single', 'rgb', /pick them in the RGB calculator/],
     ['rgb', '0603 red', /takes only RGB LEDs/],
   ])('says why the %s picker omits "%s"', async (target, query, expectedMessage) => {
     await renderApp(`/led-picker?target=${target}`);

@@ -8,15 +8,13 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import type { LibraryFilterState } from '@/hooks/useLibraryFilter';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Led } from '@/models/led/ledSchema';
-import { matchesFilter } from '@/models/led/libraryList';
 import { explainExclusions } from '@/models/led/pickerTarget';
-import { searchLeds } from '@/models/led/searchLeds';
 import { isUnreadable } from '@/models/persistence/storageStatus';
 import { selectReadStatus } from '@/models/store/selectors';
 
 interface EmptyLedListProps extends LibraryFilterState {
-  /** The LEDs that the picker's target does not accept. */
-  excludedLeds: readonly Led[];
+  /** The matching LEDs that the picker's target does not accept. */
+  excludedMatches: readonly Led[];
 }
 
 /** Says why the list is empty and what to do next. */
@@ -25,11 +23,10 @@ export function EmptyLedList({
   filter,
   setQuery,
   setFilter,
-  excludedLeds,
+  excludedMatches,
 }: EmptyLedListProps): ReactNode {
   const router = useRouter();
   const readStatus = useAppSelector((state) => selectReadStatus(state, 'customLeds'));
-  const excludedMatches = searchLeds(excludedLeds, query).filter((led) => matchesFilter(led, filter));
   const addButton = (
     <Button title="Add your own LED" icon={Plus} onPress={() => router.navigate('/led-editor')} />
   );

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StorageNotice } from '@/components/storage/StorageNotice';
+import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -10,7 +11,7 @@ import { useLibraryFilter } from '@/hooks/useLibraryFilter';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Led } from '@/models/led/ledSchema';
 import { buildLibraryItems, listLibraryLeds, matchesFilter } from '@/models/led/libraryList';
-import { isLedPickable, type PickerTarget } from '@/models/led/pickerTarget';
+import { explainExclusions, isLedPickable, type PickerTarget } from '@/models/led/pickerTarget';
 import { searchLeds } from '@/models/led/searchLeds';
 import { formatCount } from '@/utils/formatQuantity';
 
@@ -39,10 +40,11 @@ export function LedBrowser({ target, pickedLedId, firstRow, onSelectLed }: LedBr
   );
 
   const isSearching = query.trim() !== '';
-  const matches = searchLeds(
-    leds.filter((led) => matchesFilter(led, filter)),
-    query,
-  );
+  const findMatches = (candidates: Led[]): Led[] =>
+    searchLeds(candidates, query).filter((led) => matchesFilter(led, filter));
+  const matches = findMatches(leds);
+  const excludedMatches = findMatches(excludedLeds);
+  const hasPartialResults = isSearching && matches.length > 0 && excludedMatches.length > 0;
   useAnnouncement(isSearching ? formatCount(matches.length, 'result') : null);
 
   return (
@@ -66,7 +68,10 @@ export function LedBrowser({ target, pickedLedId, firstRow, onSelectLed }: LedBr
             {!isSearching && firstRow}
           </View>
         }
-        emptyState={<EmptyLedList {...filterState} excludedLeds={excludedLeds} />}
+        emptyState={<EmptyLedList {...filterState} excludedMatches={excludedMatches} />}
+        footer={
+          hasPartialResults ? <Notice tone="info" message={explainExclusions(excludedMatches)} /> : null
+        }
         onSelectLed={onSelectLed}
       />
     </>

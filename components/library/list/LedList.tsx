@@ -16,6 +16,7 @@ interface LedListProps {
   scrollResetKey: string;
   pickedLedId?: string | null;
   header: ReactElement;
+  footer: ReactElement | null;
   emptyState: ReactElement;
   onSelectLed: (led: Led) => void;
 }
@@ -25,6 +26,7 @@ export function LedList({
   scrollResetKey,
   pickedLedId,
   header,
+  footer,
   emptyState,
   onSelectLed,
 }: LedListProps): ReactNode {
@@ -57,6 +59,8 @@ export function LedList({
         )
       }
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -70,5 +74,6 @@ export function LedList({
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.gap },
   heading: { paddingTop: 10, paddingBottom: SPACING.small },
 });

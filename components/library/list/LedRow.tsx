@@ -7,6 +7,7 @@ import { RADII } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { describeTypicalPoint, summarizePackage } from '@/models/led/describeLed';
 import type { Led } from '@/models/led/ledSchema';
+import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
 
 import { PickableThumbnail } from './PickableThumbnail';
 
@@ -42,7 +43,7 @@ export const LedRow = memo(function LedRow({
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last, colorStyle]}>
       <ListRow
         testID="led-row"
-        title={led.name}
+        title={protectUnitSpaces(led.name)}
         subtitle={hasTwoColumns ? packageSummary : `${packageSummary}\n${voltage} · ${current}`}
         label={`${led.name}, ${packageSummary}, ${voltage}, ${current}`}
         aria-selected={isPicked}
