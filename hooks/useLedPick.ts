@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import type { Led } from '@/models/led/ledSchema';
 import type { PickerTarget } from '@/models/led/pickerTarget';
 import { pickLed } from '@/models/store/calculatorsSlice';
+import { selectGraphInputs } from '@/models/store/graphSelectors';
 import { setGraphLed } from '@/models/store/graphSlice';
 import { selectResolvedForm } from '@/models/store/selectors';
 
@@ -19,7 +20,9 @@ export function useLedPick(target: PickerTarget): LedPick {
   const dispatch = useAppDispatch();
   const router = useRouter();
   const pickedLedId = useAppSelector((state) =>
-    target === 'graph' ? state.graph.ledId : (selectResolvedForm(state, target).led?.id ?? null),
+    target === 'graph'
+      ? selectGraphInputs(state).led.id
+      : (selectResolvedForm(state, target).led?.id ?? null),
   );
 
   const pickAndClose = useCallback(

@@ -1,3 +1,4 @@
+import { NO_VALUE_TEXT } from '@/models/calculator/describeResult';
 import { explainMissingCurve } from '@/models/chart/explainMissingCurve';
 import { formatEnteredQuantity, formatRange } from '@/utils/formatQuantity';
 
@@ -11,8 +12,6 @@ interface Figure {
   label: string;
   value: string;
 }
-
-const MISSING_VALUE = '—';
 
 const SCOPES_BY_CATEGORY: Partial<Record<LedPart['category'], string>> = {
   Bicolour: 'for the red chip',
@@ -39,8 +38,8 @@ export function describeFigureScope(led: Led): string {
 /** Lists the voltages and the currents in rows of three. An RGB part's voltages belong to its channels. */
 export function listElectricalRows(led: Led): Figure[][] {
   const limits = [
-    { label: 'If max', value: formatOptional(led.ifMaxMa, formatMilliamps) ?? MISSING_VALUE },
-    { label: 'Peak current', value: formatOptional(led.ifPeakMa, formatMilliamps) ?? MISSING_VALUE },
+    { label: 'If max', value: formatOptional(led.ifMaxMa, formatMilliamps) ?? NO_VALUE_TEXT },
+    { label: 'Peak current', value: formatOptional(led.ifPeakMa, formatMilliamps) ?? NO_VALUE_TEXT },
   ];
   if (led.rgbChannels) {
     const { r, g, b } = led.rgbChannels;
@@ -51,9 +50,9 @@ export function listElectricalRows(led: Led): Figure[][] {
 
   const labels = isLedStrip(led) ? SUPPLY_LABELS : FORWARD_VOLTAGE_LABELS;
   const voltages = [
-    { label: labels.min, value: formatOptional(led.vfMin, formatVolts) ?? MISSING_VALUE },
+    { label: labels.min, value: formatOptional(led.vfMin, formatVolts) ?? NO_VALUE_TEXT },
     { label: labels.typical, value: formatVolts(led.vfTyp) },
-    { label: labels.max, value: formatOptional(led.vfMax, formatVolts) ?? MISSING_VALUE },
+    { label: labels.max, value: formatOptional(led.vfMax, formatVolts) ?? NO_VALUE_TEXT },
   ];
   return [voltages, [{ label: 'If typical', value: formatMilliamps(led.ifTypMa) }, ...limits]];
 }

@@ -124,7 +124,9 @@ describe('actions', () => {
   it('opens the part’s graph', async () => {
     const app = await renderApp('/library/5mm-blue');
     await pressButton('View I–V graph');
+
     expect(app.getPathname()).toBe('/graphs');
+    expect(screen.getByTestId('picked-led')).toHaveTextContent(/^5 mm blue/);
   });
 
   it('says why a flashing LED has no graph', async () => {

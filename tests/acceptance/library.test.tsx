@@ -172,6 +172,17 @@ describe('picker', () => {
     expect(screen.queryByText('No LED, enter values myself')).toBeNull();
   });
 
+  it('marks the graph’s default part as the current pick', async () => {
+    await openPicker('/graphs');
+    expect(getLedRow('5 mm red')).toBeSelected();
+  });
+
+  it('applies a pick to the graph', async () => {
+    await openPicker('/graphs');
+    await pressElement(getLedRow('5 mm amber'));
+    expect(screen.getByTestId('picked-led')).toHaveTextContent(/^5 mm amber/);
+  });
+
   it('closes after a pick when a link opened it', async () => {
     const app = await renderApp('/led-picker?target=single');
     await pressElement(getLedRow('5 mm red'));
