@@ -9,8 +9,6 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
-  'd3-array',
-  'internmap',
 ];
 
 function createProject(platform) {

@@ -11,6 +11,7 @@ export const BAND_COLORS = {
   white: { name: 'White', hex: '#FAFAFA' },
   gold: { name: 'Gold', hex: '#C9A227' },
   silver: { name: 'Silver', hex: '#BFC4CC' },
+  pink: { name: 'Pink', hex: '#F78FB8' },
 } as const;
 
 export type BandColor = keyof typeof BAND_COLORS;

@@ -1,15 +1,10 @@
-import { BAND_COLORS } from './bandColors';
-
-/** Every band colour of IEC 60062. Pink marks milliohm values, which the calculators never suggest. */
-export const IEC_BAND_COLORS = { ...BAND_COLORS, pink: { name: 'Pink', hex: '#F78FB8' } } as const;
-
-export type IecBandColor = keyof typeof IEC_BAND_COLORS;
+import type { BandColor } from './bandColors';
 
 const LIGHT_TEXT = '#FFFFFF';
 const DARK_TEXT = '#000000';
 
 /** For each band colour, the text colour with a contrast ratio of at least 4.5. */
-export const SWATCH_TEXT_COLORS: Record<IecBandColor, string> = {
+export const SWATCH_TEXT_COLORS: Record<BandColor, string> = {
   black: LIGHT_TEXT,
   brown: LIGHT_TEXT,
   red: LIGHT_TEXT,

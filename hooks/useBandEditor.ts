@@ -1,11 +1,11 @@
 import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 
-import type { IecBandColor } from '@/constants/resistorMarkings';
+import type { BandColor } from '@/constants/bandColors';
 import type { BandCount } from '@/models/resistor/colorCode';
 import { decodeColorBands, type BandReading } from '@/models/resistor/decodeColorBands';
 
-const EXAMPLE_COLORS: Record<BandCount, IecBandColor[]> = {
+const EXAMPLE_COLORS: Record<BandCount, BandColor[]> = {
   4: ['yellow', 'violet', 'red', 'gold'],
   5: ['brown', 'black', 'black', 'red', 'brown'],
 };
@@ -17,7 +17,7 @@ export interface BandEditor {
   selectBandCount: (bandCount: BandCount) => void;
   selectBand: (bandIndex: number) => void;
   /** Sets the colour of the selected band and selects the next band. */
-  selectColor: (color: IecBandColor) => void;
+  selectColor: (color: BandColor) => void;
   /** Requires that the reverse reading is valid. */
   reverseBands: () => void;
 }

@@ -1,38 +1,43 @@
 import { useIsFocused } from 'expo-router';
 import debounce from 'lodash/debounce';
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 
 import type { CircuitType } from '@/constants/circuitTypes';
 import { evaluateForm, type Calculation, type ResolvedForm } from '@/models/calculator/evaluateForm';
 import { selectResolvedForm } from '@/models/store/selectors';
 
-import { useAppSelector } from './useStore';
+import { useAppStore } from './useStore';
 
 const RECALCULATION_WAIT_MS = 50;
+const DEBOUNCE_OPTIONS = { leading: true, trailing: true, maxWait: RECALCULATION_WAIT_MS };
 
-/** Returns the current form and its calculation. A keystroke recalculates at once; only bursts coalesce. */
+/** Returns the current form and its calculation. A keystroke updates both in one commit; only bursts coalesce. */
 export function useCalculation(type: CircuitType): { resolvedForm: ResolvedForm; calculation: Calculation } {
-  // The same calculator can be open in two tabs. The hidden one keeps its last form until it regains focus.
+  const store = useAppStore();
   const isFocused = useIsFocused();
-  const resolvedForm = useAppSelector(
-    (state) => selectResolvedForm(state, type),
-    (previous, next) => previous === next || !isFocused,
-  );
-
+  const [resolvedForm, setResolvedForm] = useState(() => selectResolvedForm(store.getState(), type));
   const [debouncedForm, setDebouncedForm] = useState(resolvedForm);
-  const scheduleRecalculation = useMemo(
-    () =>
-      debounce(setDebouncedForm, RECALCULATION_WAIT_MS, {
-        leading: true,
-        trailing: true,
-        maxWait: RECALCULATION_WAIT_MS,
-      }),
-    [],
-  );
+
   useLayoutEffect(() => {
-    scheduleRecalculation(resolvedForm);
-  }, [resolvedForm, scheduleRecalculation]);
-  useEffect(() => () => scheduleRecalculation.cancel(), [scheduleRecalculation]);
+    const scheduleRecalculation = debounce(setDebouncedForm, RECALCULATION_WAIT_MS, DEBOUNCE_OPTIONS);
+    let previousForm: ResolvedForm | null = null;
+
+    function readForm(): void {
+      const form = selectResolvedForm(store.getState(), type);
+      if (form === previousForm) return;
+      previousForm = form;
+      setResolvedForm(form);
+      scheduleRecalculation(form);
+    }
+
+    readForm();
+    // The same calculator can be open in two tabs. The hidden one catches up when it regains focus.
+    const unsubscribe = isFocused ? store.subscribe(readForm) : null;
+    return () => {
+      unsubscribe?.();
+      scheduleRecalculation.cancel();
+    };
+  }, [isFocused, store, type]);
 
   const calculation = useMemo(() => evaluateForm(debouncedForm), [debouncedForm]);
   return { resolvedForm, calculation };

@@ -10,7 +10,7 @@ import { useAppStore } from './useStore';
 
 const MAX_NAMED_VALUE_COUNT = 4;
 
-export interface InventoryFeedback {
+interface InventoryFeedback {
   message: string;
   isError?: boolean;
   /** The edit that Undo reverts. A delta, not a snapshot, so that Undo keeps edits made in another tab. */

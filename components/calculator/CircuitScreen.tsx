@@ -30,7 +30,7 @@ import { InputCard } from './InputCard';
 
 interface CircuitScreenProps {
   type: CircuitType;
-  /** Memoise it: a keystroke commits the field first and the calculation second. */
+  /** Memoise it: during a burst of keystrokes the fields change more often than the calculation. */
   results: ComponentType<{ calculation: Calculation }>;
 }
 

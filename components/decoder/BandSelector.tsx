@@ -4,7 +4,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { IEC_BAND_COLORS } from '@/constants/resistorMarkings';
+import { BAND_COLORS } from '@/constants/bandColors';
 import { BOARD_COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { getBandRole, type BandOption } from '@/models/resistor/decodeColorBands';
@@ -21,7 +21,7 @@ interface BandLabelProps {
 
 /** Large text shrinks to fit, because the leader lines require the labels to stay in one row. */
 function BandLabel({ band, roleName, isSelected, onPress }: BandLabelProps): ReactNode {
-  const colorName = IEC_BAND_COLORS[band.color].name;
+  const colorName = BAND_COLORS[band.color].name;
   return (
     <Touchable
       label={`${roleName} band, ${colorName}, ${band.meaning}`}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { RESISTOR_HEIGHT_RATIO, ResistorShape } from '@/components/resistor/ResistorShape';
-import type { IecBandColor } from '@/constants/resistorMarkings';
+import type { BandColor } from '@/constants/bandColors';
 import { BOARD_COLORS, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/useContentWidth';
 
@@ -17,7 +17,7 @@ export function measureBoardResistor(boardWidth: number): { length: number; heig
 }
 
 /** A large resistor whose leads run to both edges of the board. */
-export function BoardResistor({ bandColors }: { bandColors: readonly IecBandColor[] }): ReactNode {
+export function BoardResistor({ bandColors }: { bandColors: readonly BandColor[] }): ReactNode {
   const width = useContentWidth();
   const { length, height } = measureBoardResistor(width);
   const centerY = height / 2;

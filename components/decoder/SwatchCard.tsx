@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CellGrid } from '@/components/resistor/CellGrid';
 import { Card } from '@/components/ui/Card';
+import { CellGrid } from '@/components/ui/CellGrid';
 import { SplitRow } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { IEC_BAND_COLORS, SWATCH_TEXT_COLORS } from '@/constants/resistorMarkings';
+import { BAND_COLORS } from '@/constants/bandColors';
+import { SWATCH_TEXT_COLORS } from '@/constants/resistorMarkings';
 import { RADII, SPACING } from '@/constants/theme';
 import type { BandEditor } from '@/hooks/useBandEditor';
 import { useTheme } from '@/hooks/useTheme';
@@ -25,7 +26,7 @@ interface SwatchProps {
 
 function Swatch({ option, roleName, isSelected, onPress }: SwatchProps): ReactNode {
   const colors = useTheme();
-  const { name, hex } = IEC_BAND_COLORS[option.color];
+  const { name, hex } = BAND_COLORS[option.color];
   return (
     <Touchable
       role="radio"

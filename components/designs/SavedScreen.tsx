@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FeedbackBar } from '@/components/ui/FeedbackBar';
 import { TabHeader } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
@@ -14,9 +15,9 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import { isUnreadable } from '@/models/persistence/storageStatus';
 import { selectReadStatus } from '@/models/store/selectors';
+import { formatCount } from '@/utils/formatQuantity';
 
 import { DesignList } from './DesignList';
-import { UndoBar } from './UndoBar';
 
 function NoDesignsState(): ReactNode {
   const router = useRouter();
@@ -49,7 +50,11 @@ export function SavedScreen(): ReactNode {
       header={<TabHeader title="Saved" />}
       footer={
         deletedCount > 0 && (
-          <UndoBar deletedCount={deletedCount} onUndo={undoLastDelete} onDismiss={clearUndoHistory} />
+          <FeedbackBar
+            message={`${formatCount(deletedCount, 'design')} deleted`}
+            onUndo={undoLastDelete}
+            onDismiss={clearUndoHistory}
+          />
         )
       }
     >

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { Button } from '@/components/ui/Button';
+import { FeedbackBar } from '@/components/ui/FeedbackBar';
 import { StackHeader } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import { selectReadStatus } from '@/models/store/selectors';
 
 import { AddValuesCard } from './AddValuesCard';
 import { DecadeSelector } from './DecadeSelector';
-import { FeedbackBar } from './FeedbackBar';
 import { InventorySummary } from './InventorySummary';
 import { KitSheet } from './KitSheet';
 import { ValueGrid } from './ValueGrid';
@@ -50,7 +50,12 @@ export function InventoryScreen(): ReactNode {
     <>
       {hasWriteFailed && <StorageNotice storageKey="settings" />}
       {editor.feedback && (
-        <FeedbackBar feedback={editor.feedback} onUndo={editor.undoEdit} onDismiss={editor.dismissFeedback} />
+        <FeedbackBar
+          message={editor.feedback.message}
+          isError={editor.feedback.isError}
+          onUndo={editor.feedback.edit && editor.undoEdit}
+          onDismiss={editor.dismissFeedback}
+        />
       )}
     </>
   );

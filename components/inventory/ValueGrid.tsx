@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CellGrid } from '@/components/resistor/CellGrid';
 import { ResistorDrawing } from '@/components/resistor/ResistorDrawing';
 import { Card } from '@/components/ui/Card';
+import { CellGrid } from '@/components/ui/CellGrid';
 import { SplitRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -2,7 +2,7 @@ import { memo, useId, type ReactNode } from 'react';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { RESISTOR_BODY_COLORS } from '@/constants/bandColors';
-import { IEC_BAND_COLORS, type IecBandColor } from '@/constants/resistorMarkings';
+import { BAND_COLORS, type BandColor } from '@/constants/bandColors';
 
 // The body is drawn 100 units long and centred on the origin. Both ends are wider than the middle.
 const BODY_LENGTH = 100;
@@ -14,7 +14,7 @@ const BODY_PATH =
 
 // The first and the tolerance band lie on the flat part of the ends, the others on the flat middle.
 const FOUR_BAND_CENTERS = [-32.5, -14, 2, 32.5];
-const FIVE_BAND_CENTERS = [-32.5, -14.7, -2.2, 10.3, 32.5];
+const FIVE_BAND_CENTERS = [-32.5, -14.7, -3.7, 7.3, 32.5];
 
 export const RESISTOR_HEIGHT_RATIO = END_HEIGHT / BODY_LENGTH;
 
@@ -38,7 +38,7 @@ export function listBandBounds(bandCount: number, length = BODY_LENGTH): BandBou
 
 interface ResistorShapeProps {
   /** Four or five colours, or none for an unmarked body. */
-  bandColors: readonly IecBandColor[];
+  bandColors: readonly BandColor[];
   centerX: number;
   centerY: number;
   length: number;
@@ -75,7 +75,7 @@ export const ResistorShape = memo(function ResistorShape({
               y={-height / 2}
               width={width}
               height={height}
-              fill={IEC_BAND_COLORS[color].hex}
+              fill={BAND_COLORS[color].hex}
             />
           )
         );

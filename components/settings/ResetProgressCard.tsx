@@ -8,11 +8,14 @@ import { SplitRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { resetProgress } from '@/models/store/progressSlice';
+import { selectReadStatus } from '@/models/store/selectors';
 import { formatCount } from '@/utils/formatQuantity';
 
 export function ResetProgressCard(): ReactNode {
   const dispatch = useAppDispatch();
   const startedCount = useAppSelector((state) => state.progress.items.length);
+  // A reset during a slow read would be undone when the stored progress arrives.
+  const isLoading = useAppSelector((state) => selectReadStatus(state, 'progress') === 'loading');
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmReset(): void {
@@ -34,7 +37,7 @@ export function ResetProgressCard(): ReactNode {
           label="Reset progress"
           variant="dangerSecondary"
           size="pill"
-          disabled={startedCount === 0}
+          disabled={isLoading || startedCount === 0}
           onPress={() => setIsConfirming(true)}
         />
       </SplitRow>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useContentWidth } from '@/hooks/useContentWidth';
 
+import { CellGrid } from './CellGrid';
 import { Text } from './Text';
 
 export interface Stat {
@@ -12,21 +12,12 @@ export interface Stat {
   testID?: string;
 }
 
-const MAX_COLUMN_COUNT = 3;
-const MIN_COLUMN_WIDTH = 96;
-
 /** Labelled values inside a card, in three columns or fewer on a narrow screen and with large text. */
 export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const gridWidth = useContentWidth() - 2 * SPACING.card;
-  const columnCount = Math.min(
-    MAX_COLUMN_COUNT,
-    Math.max(1, Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale))),
-  );
   return (
-    <View style={styles.grid}>
+    <CellGrid minCellWidth={91} maxColumnCount={3} gap={SPACING.small}>
       {stats.map(({ label, value, testID }) => (
-        <View key={label} accessible style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+        <View key={label} accessible>
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
@@ -35,10 +26,6 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
           </Text>
         </View>
       ))}
-    </View>
+    </CellGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
-});

@@ -4,6 +4,10 @@ import { failStorageMethod, seedStorage } from '@/tests/e2e/pageHelpers';
 
 const TRANSITION_DURATION_MS = 450;
 
+export function getScreenshotPath(project, name) {
+  return `build/screenshots/${project.name}/${name}.png`;
+}
+
 /**
  * Registers the capture of one state as build/screenshots/<project>/<name>.png.
  * `storage` seeds stored values, `failingMethod` breaks storage, `prepare` drives the page into the state,
@@ -22,7 +26,7 @@ export function captureState(
     await prepare?.(page);
     await page.waitForTimeout(TRANSITION_DURATION_MS);
     const target = elementTestId ? page.getByTestId(elementTestId) : page;
-    await target.screenshot({ path: `build/screenshots/${project.name}/${name}.png` });
+    await target.screenshot({ path: getScreenshotPath(project, name) });
   });
 }
 

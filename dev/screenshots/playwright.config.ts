@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import { createWebServer, PHONE_BROWSER_OPTIONS, PORT } from '@/dev/browserConfig';
 
+import { DEV_EXPORTS } from './devExports';
+
 const DEVICES = [
   { name: 'phone', viewport: { width: 390, height: 844 } },
   { name: 'small', viewport: { width: 320, height: 568 } },
@@ -21,5 +23,8 @@ export default defineConfig({
       use: { viewport, colorScheme },
     })),
   ),
-  webServer: createWebServer('build/web', PORT),
+  webServer: [
+    createWebServer('build/web', PORT),
+    ...Object.values(DEV_EXPORTS).map(({ directory, port }) => createWebServer(directory, port)),
+  ],
 });

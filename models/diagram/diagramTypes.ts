@@ -47,7 +47,7 @@ export interface Wire {
 }
 
 /** `direction` runs from anode to cathode. `size` is the side of the triangle. */
-export interface LedSymbol {
+interface LedSymbol {
   kind: 'led';
   center: Point;
   size: number;

@@ -11,7 +11,7 @@ import {
   type Settings,
 } from '@/models/settings/settingsSchema';
 
-export interface Decoded<State> {
+interface Decoded<State> {
   state: State;
   /** False when `state` omits part of the stored value. */
   isComplete: boolean;

@@ -1,5 +1,5 @@
 import { formatRating } from '@/models/resistor/powerRating';
-import { formatNumber, formatPercent, formatQuantity, formatRange } from '@/utils/formatQuantity';
+import { formatPercent, formatQuantity, formatRange } from '@/utils/formatQuantity';
 import { isAtLeast } from '@/utils/isAtLeast';
 
 import type { RealWorldCheck, ResistorChoice } from './checkRealWorld';

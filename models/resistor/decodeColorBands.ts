@@ -1,11 +1,11 @@
-import type { IecBandColor } from '@/constants/resistorMarkings';
+import type { BandColor } from '@/constants/bandColors';
 
 import { DIGIT_COLORS, MULTIPLIER_BANDS } from './colorCode';
 import { formatResistance } from './formatResistance';
 import { composeResistance } from './resistorDigits';
 
 export interface BandOption {
-  color: IecBandColor;
+  color: BandColor;
   /** The digit, the power of ten or the tolerance in percent, according to the band's role. */
   value: number;
   /** `5`, `×10` or `±5%`. */
@@ -34,7 +34,7 @@ const MULTIPLIER_OPTIONS: readonly BandOption[] = [
 ];
 
 // From IEC 60062:2016.
-const TOLERANCE_PERCENTS: readonly [IecBandColor, number][] = [
+const TOLERANCE_PERCENTS: readonly [BandColor, number][] = [
   ['silver', 10],
   ['gold', 5],
   ['red', 2],
@@ -61,7 +61,7 @@ export function getBandRole(bandIndex: number, bandCount: number): BandRole {
 }
 
 /** Reads four or five `colors` from left to right. Returns null when a colour is invalid at its index. */
-export function decodeColorBands(colors: readonly IecBandColor[]): BandReading | null {
+export function decodeColorBands(colors: readonly BandColor[]): BandReading | null {
   const bands = colors.flatMap(
     (color, index) =>
       getBandRole(index, colors.length).options.find((option) => option.color === color) ?? [],

@@ -1,0 +1,11 @@
+import { execSync } from 'node:child_process';
+import { renameSync, rmSync } from 'node:fs';
+
+import { DEV_EXPORTS } from './devExports';
+
+for (const { directory, env } of Object.values(DEV_EXPORTS)) {
+  // Metro caches modules with their inlined EXPO_PUBLIC_ values, hence --clear.
+  execSync('expo export dev --platform web --clear', { stdio: 'inherit', env: { ...process.env, ...env } });
+  rmSync(directory, { recursive: true, force: true });
+  renameSync('dev/dist', directory);
+}
