@@ -28,9 +28,9 @@ export function calculateDiodeVoltage(curve: DiodeCurve, amps: number): number {
   return Math.max(0, curve.typicalVolts + slopeVolts * Math.log(relativeCurrent));
 }
 
-/** Returns dI/dV in siemens. */
-export function calculateDiodeConductance(curve: DiodeCurve, volts: number): number {
+/** Returns dI/dV in siemens at a current of `amps`. */
+export function calculateDiodeConductance(curve: DiodeCurve, amps: number): number {
   const slopeVolts = curve.ideality * THERMAL_VOLTS;
   const saturationAmps = curve.typicalAmps / Math.expm1(curve.typicalVolts / slopeVolts);
-  return (calculateDiodeCurrent(curve, volts) + saturationAmps) / slopeVolts;
+  return (amps + saturationAmps) / slopeVolts;
 }

@@ -2,7 +2,6 @@ import { calculateBranchLoad } from '@/models/circuit/calculateBranch';
 import type { LedDie } from '@/models/led/ledDie';
 import { roundUpToRating } from '@/models/resistor/powerRating';
 import { STANDARD_OHMS } from '@/models/resistor/standardValues';
-import { findFirstSorted } from '@/utils/findFirstSorted';
 import { isAtLeast } from '@/utils/isAtLeast';
 
 import { getBranchDie, solveCorner, type BranchContext, type CornerPoint } from './solveCorner';
@@ -57,10 +56,11 @@ function findRemedy(
     return { ohms, ratingWatts: roundUpToRating(highest.resistorWatts) };
 
   const { inputs } = context.branch;
-  const safeOhms = findFirstSorted(
-    STANDARD_OHMS[inputs.eSeries],
+  // The resistor's voltage rises as the current falls, so no smaller value can be within the limit.
+  const minOhms = (ohms * highest.currentAmps) / limitAmps;
+  const safeOhms = STANDARD_OHMS[inputs.eSeries].find(
     (candidateOhms) =>
-      candidateOhms > ohms &&
+      isAtLeast(candidateOhms, minOhms) &&
       isAtLeast(limitAmps, solveCorner(context, candidateOhms, 'highest').currentAmps),
   );
   if (safeOhms === undefined) return null;

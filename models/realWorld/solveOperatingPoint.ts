@@ -5,7 +5,8 @@ import {
   type DiodeCurve,
 } from '@/models/led/shockley';
 
-const TOLERANCE_VOLTS = 1e-9;
+// Convergence is quadratic, so the error after a step of this size is about 1e-11 V.
+const TOLERANCE_VOLTS = 1e-6;
 const MAX_ITERATION_COUNT = 100;
 
 /** `stringCount` identical strings, each with `stringOhms` in series with `seriesCount` LEDs. */
@@ -51,10 +52,13 @@ function solveLedVolts({ curve, seriesCount, stringOhms }: StringLoad, terminalV
     terminalVolts / seriesCount,
     calculateDiodeVoltage(curve, terminalVolts / stringOhms),
   );
-  return findRootVolts(upperBoundVolts, (ledVolts) => ({
-    residual: seriesCount * ledVolts + stringOhms * calculateDiodeCurrent(curve, ledVolts) - terminalVolts,
-    slope: seriesCount + stringOhms * calculateDiodeConductance(curve, ledVolts),
-  }));
+  return findRootVolts(upperBoundVolts, (ledVolts) => {
+    const amps = calculateDiodeCurrent(curve, ledVolts);
+    return {
+      residual: seriesCount * ledVolts + stringOhms * amps - terminalVolts,
+      slope: seriesCount + stringOhms * calculateDiodeConductance(curve, amps),
+    };
+  });
 }
 
 function solveTerminalVolts({ supplyVolts, sourceOhms }: Source, loads: readonly StringLoad[]): number {
@@ -64,10 +68,9 @@ function solveTerminalVolts({ supplyVolts, sourceOhms }: Source, loads: readonly
     let totalAmps = 0;
     let totalSiemens = 0;
     for (const load of loads) {
-      const ledVolts = solveLedVolts(load, terminalVolts);
-      const dynamicOhms =
-        load.stringOhms + load.seriesCount / calculateDiodeConductance(load.curve, ledVolts);
-      totalAmps += load.stringCount * calculateDiodeCurrent(load.curve, ledVolts);
+      const amps = calculateDiodeCurrent(load.curve, solveLedVolts(load, terminalVolts));
+      const dynamicOhms = load.stringOhms + load.seriesCount / calculateDiodeConductance(load.curve, amps);
+      totalAmps += load.stringCount * amps;
       totalSiemens += load.stringCount / dynamicOhms;
     }
     return {
