@@ -28,11 +28,11 @@ for (const platform of ['ios', 'android'] as const) {
   const forbiddenSources = sources.filter((source) => /^\/(dev|tests)\//.test(source));
   if (forbiddenSources.length > 0)
     throw new Error(`${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  console.log(`${platform}: nothing from dev/ or tests/`);
+  if (!bundle.endsWith('.hbc')) continue;
 
   const { size } = await stat(path.join(EXPORT_DIRECTORY, bundle));
   const sizeRatio = size / BASELINE_BYTES[platform];
-  console.log(
-    `${platform}: nothing from dev/, ${size} bytes of bytecode, ${sizeRatio.toFixed(3)} × baseline`,
-  );
+  console.log(`${platform}: ${size} bytes of bytecode, ${sizeRatio.toFixed(3)} × baseline`);
   if (sizeRatio > MAX_SIZE_RATIO) throw new Error(`${platform} sizeRatio must be at most ${MAX_SIZE_RATIO}`);
 }

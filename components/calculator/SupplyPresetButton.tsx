@@ -2,17 +2,16 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CircuitType } from '@/constants/circuitTypes';
 import { SIZES, SPACING, TEXT_STYLES } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
 
 import { SupplyPresetSheet } from './SupplyPresetSheet';
 
 /** The supply field's label, which opens the presets. */
 export function SupplyPresetButton({ type }: { type: CircuitType }): ReactNode {
-  const colors = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openSheet(): void {
@@ -26,7 +25,7 @@ export function SupplyPresetButton({ type }: { type: CircuitType }): ReactNode {
         <Text variant="captionStrong" color="accent">
           Supply
         </Text>
-        <ChevronDown size={15} color={colors.accent} />
+        <Icon icon={ChevronDown} size={15} color="accent" />
       </Touchable>
       {isSheetOpen && <SupplyPresetSheet type={type} onClose={() => setIsSheetOpen(false)} />}
     </>

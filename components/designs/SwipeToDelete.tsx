@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -35,7 +36,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       renderRightActions={() => (
         <View aria-hidden style={[styles.action, { backgroundColor: colors.danger }]}>
           <View style={styles.actionLabel}>
-            <Trash size={20} color={colors.onDanger} />
+            <Icon icon={Trash} size={20} color="onDanger" />
             <Text variant="captionStrong" color="onDanger">
               Delete
             </Text>

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { CircuitThumbnail } from '@/components/diagram/CircuitThumbnail';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { SplitRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CIRCUIT_LABELS, CIRCUIT_ROUTES, type CalculatorType } from '@/constants/circuitTypes';
 import { SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
-import { useTheme } from '@/hooks/useTheme';
 import { evaluateExample } from '@/models/calculator/evaluateExample';
 import type { LinkParams } from '@/models/calculator/parseLinkParams';
 import { buildDiagramSpec } from '@/models/diagram/buildDiagramSpec';
@@ -32,7 +32,6 @@ interface CalculatorCardProps {
 }
 
 export function CalculatorCard({ type, width, isFeatured = false }: CalculatorCardProps): ReactNode {
-  const colors = useTheme();
   const router = useRouter();
   const isLastUsed = useAppSelector((state) => state.settings.lastCalculator === type);
   const spec = useMemo(() => buildDiagramSpec(evaluateExample(type, THUMBNAIL_EXAMPLES[type])), [type]);
@@ -62,7 +61,7 @@ export function CalculatorCard({ type, width, isFeatured = false }: CalculatorCa
             </Text>
           </View>
           {isFeatured && lastUsedLabel}
-          {isFeatured && <ChevronRight size={19} color={colors.textSecondary} />}
+          {isFeatured && <Icon icon={ChevronRight} size={19} color="textSecondary" />}
         </View>
       </Card>
     </Touchable>

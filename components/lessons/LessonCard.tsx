@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, CardSection } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
@@ -34,7 +35,7 @@ export function LessonCard({ overline, lesson, readPct = 0, onPress }: LessonCar
               </Text>
               <Text variant="section">{lesson.title}</Text>
             </View>
-            <ChevronRight size={19} color={colors.textSecondary} />
+            <Icon icon={ChevronRight} size={19} color="textSecondary" />
           </View>
           {readPct > 0 && (
             <View style={[styles.bar, { backgroundColor: colors.border }]}>

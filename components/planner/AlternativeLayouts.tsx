@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, type ReactNode } from 'react';
 
 import { Card, CardSection, Divider } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useFormActions } from '@/hooks/useFormActions';
@@ -49,12 +50,12 @@ export function AlternativeLayouts({ layouts, selectedLayout }: AlternativeLayou
               subtitle={describeLayout(layout, index === 0)}
               leading={
                 isSelected ? (
-                  <CircleCheck size={22} color={colors.accent} />
+                  <Icon icon={CircleCheck} size={22} color="accent" />
                 ) : (
                   <Circle size={22} color={colors.textSecondary} strokeWidth={1.5} />
                 )
               }
-              trailing={layout.hasLowHeadroom && <TriangleAlert size={19} color={colors.warning} />}
+              trailing={layout.hasLowHeadroom && <Icon icon={TriangleAlert} size={19} color="warning" />}
               onPress={() => setOptions({ layoutSeriesCount: layout.seriesCount })}
             />
           </Fragment>

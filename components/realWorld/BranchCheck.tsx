@@ -8,11 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { ChannelDot } from '@/components/calculator/ChannelDot';
 import { Button } from '@/components/ui/Button';
 import { CardSection } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { SplitRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { ColorToken } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
 import type { RealWorldCheck, ResistorChoice, Verdict } from '@/models/realWorld/checkRealWorld';
 import {
   describeAssumptions,
@@ -32,11 +32,10 @@ const VERDICT_STYLES: Record<Verdict['level'], { text: string; icon: LucideIcon;
 };
 
 function VerdictBadge({ level }: { level: Verdict['level'] }): ReactNode {
-  const colors = useTheme();
-  const { text, icon: Icon, color } = VERDICT_STYLES[level];
+  const { text, icon, color } = VERDICT_STYLES[level];
   return (
     <View style={styles.inline}>
-      <Icon size={17} color={colors[color]} />
+      <Icon icon={icon} size={17} color={color} />
       <Text variant="label" color={color}>
         {text}
       </Text>

@@ -36,25 +36,11 @@ export function listBandBounds(bandCount: number, length = BODY_LENGTH): BandBou
   }));
 }
 
-interface ResistorShapeProps {
-  /** Four or five colours, or none for an unmarked body. */
-  bandColors: readonly BandColor[];
-  centerX: number;
-  centerY: number;
-  length: number;
-}
-
-/** A resistor's body without leads, for use inside an Svg. */
-export const ResistorShape = memo(function ResistorShape({
-  bandColors,
-  centerX,
-  centerY,
-  length,
-}: ResistorShapeProps): ReactNode {
+/** A highlight above and a shadow below. */
+const BodyShading = memo(function BodyShading(): ReactNode {
   const shadingId = useId();
-  const isFiveBand = bandColors.length === 5;
   return (
-    <G transform={`translate(${centerX} ${centerY}) scale(${length / BODY_LENGTH})`}>
+    <>
       <Defs>
         <LinearGradient id={shadingId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset={0} stopColor="#FFFFFF" stopOpacity={0.15} />
@@ -64,6 +50,24 @@ export const ResistorShape = memo(function ResistorShape({
           <Stop offset={1} stopColor="#000000" stopOpacity={0.32} />
         </LinearGradient>
       </Defs>
+      <Path d={BODY_PATH} fill={`url(#${shadingId})`} />
+    </>
+  );
+});
+
+interface ResistorShapeProps {
+  /** Four or five colours, or none for an unmarked body. */
+  bandColors: readonly BandColor[];
+  centerX: number;
+  centerY: number;
+  length: number;
+}
+
+/** A resistor's body without leads, for use inside an Svg. */
+export function ResistorShape({ bandColors, centerX, centerY, length }: ResistorShapeProps): ReactNode {
+  const isFiveBand = bandColors.length === 5;
+  return (
+    <G transform={`translate(${centerX} ${centerY}) scale(${length / BODY_LENGTH})`}>
       <Path d={BODY_PATH} fill={isFiveBand ? RESISTOR_BODY_COLORS.fiveBand : RESISTOR_BODY_COLORS.fourBand} />
       {listBandBounds(bandColors.length).map(({ offsetX, width, height }, index) => {
         const color = bandColors[index];
@@ -80,7 +84,7 @@ export const ResistorShape = memo(function ResistorShape({
           )
         );
       })}
-      <Path d={BODY_PATH} fill={`url(#${shadingId})`} />
+      <BodyShading />
     </G>
   );
-});
+}

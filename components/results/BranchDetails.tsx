@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { StockRow } from '@/components/inventory/StockRow';
 import { RealWorldCard } from '@/components/realWorld/RealWorldCard';
@@ -18,8 +18,7 @@ interface Trial extends Partial<ResistorChoice> {
   branch: SolvedBranch;
 }
 
-/** The cards below the main result. With several branches, a selector chooses which one they describe. */
-export function BranchDetails({ calculation }: { calculation: Calculation }): ReactNode {
+const DetailCards = memo(function DetailCards({ calculation }: { calculation: Calculation }): ReactNode {
   const [selectedName, setSelectedName] = useState<string | null>(null);
   const [isWorkingExpanded, setIsWorkingExpanded] = useState(false);
   const [trial, setTrial] = useState<Trial | null>(null);
@@ -71,4 +70,12 @@ export function BranchDetails({ calculation }: { calculation: Calculation }): Re
       )}
     </>
   );
+});
+
+/**
+ * The cards below the main result. With several branches, a selector chooses which one they describe.
+ * The keyboard covers them, so they render after the field and the result, and the next keystroke can interrupt.
+ */
+export function BranchDetails({ calculation }: { calculation: Calculation }): ReactNode {
+  return <DetailCards calculation={useDeferredValue(calculation)} />;
 }

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSection, Divider } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
 import type { SolvedBranch } from '@/models/circuit/calculateBranch';
 import type { Circuit } from '@/models/circuit/calculateCircuit';
 import { formatResistanceFormula, listWorkingSteps } from '@/models/circuit/listWorkingSteps';
@@ -23,8 +23,6 @@ interface WorkingSectionProps {
 }
 
 export function WorkingSection({ branch, circuit, isExpanded, onToggle }: WorkingSectionProps): ReactNode {
-  const colors = useTheme();
-  const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
     <>
       <ListRow
@@ -32,7 +30,7 @@ export function WorkingSection({ branch, circuit, isExpanded, onToggle }: Workin
         subtitle={formatResistanceFormula(branch)}
         aria-expanded={isExpanded}
         leading={<IconTile icon={BookOpen} />}
-        trailing={<Chevron size={19} color={colors.textSecondary} />}
+        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={19} color="textSecondary" />}
         onPress={onToggle}
       />
       {isExpanded && (

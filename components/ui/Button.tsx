@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING, type ColorToken } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -33,7 +34,7 @@ export function Button({
   label = title,
   variant = 'primary',
   size = 'regular',
-  icon: Icon,
+  icon,
   style,
   ...touchableProps
 }: ButtonProps): ReactNode {
@@ -48,7 +49,7 @@ export function Button({
           background ? { backgroundColor: colors[background] } : styles.link,
         ]}
       >
-        {Icon && <Icon size={size === 'pill' ? 16 : 19} color={colors[foreground]} />}
+        {Icon && <Icon icon={icon} size={size === 'pill' ? 16 : 19} color={foreground} />}
         <Text variant={size === 'pill' ? 'label' : 'rowTitle'} color={foreground} style={styles.title}>
           {title}
         </Text>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, type ColorToken } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
@@ -16,7 +17,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function IconButton({
-  icon: Icon,
+  icon,
   iconSize = 22,
   color = 'accent',
   background,
@@ -27,7 +28,7 @@ export function IconButton({
   return (
     <Touchable style={[styles.touchArea, style]} {...touchableProps}>
       <View style={[styles.circle, background && { backgroundColor: colors[background] }]}>
-        <Icon size={iconSize} color={colors[color]} />
+        <Icon icon={icon} size={iconSize} color={color} />
       </View>
     </Touchable>
   );

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { RADII } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export function IconTile({ icon: Icon }: { icon: LucideIcon }): ReactNode {
+import { Icon } from './Icon';
+
+export function IconTile({ icon }: { icon: LucideIcon }): ReactNode {
   const colors = useTheme();
   return (
     <View style={[styles.tile, { backgroundColor: colors.accentSurface }]}>
-      <Icon size={20} color={colors.accent} />
+      <Icon icon={icon} size={20} color="accent" />
     </View>
   );
 }

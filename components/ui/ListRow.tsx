@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
 import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -28,7 +28,6 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const colors = useTheme();
   return (
     <Touchable
       label={label ?? (subtitle ? `${title}, ${subtitle}` : title)}
@@ -44,7 +43,7 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {trailing === undefined ? <ChevronRight size={19} color={colors.textSecondary} /> : trailing}
+      {trailing === undefined ? <Icon icon={ChevronRight} size={19} color="textSecondary" /> : trailing}
     </Touchable>
   );
 }

@@ -11,6 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 type NoticeTone = 'info' | 'success' | 'warning' | 'danger';
@@ -46,7 +47,7 @@ export function Notice({
   testID,
 }: NoticeProps): ReactNode {
   const colors = useTheme();
-  const { icon: Icon, foreground, background } = TONE_STYLES[tone];
+  const { icon, foreground, background } = TONE_STYLES[tone];
   const isAlert = tone === 'warning' || tone === 'danger';
   useAnnouncement(tone === 'info' ? null : [title, message].filter(Boolean).join('. '));
 
@@ -56,7 +57,7 @@ export function Notice({
       style={[styles.notice, !isInline && [styles.panel, { backgroundColor: colors[background] }], style]}
     >
       <View style={styles.icon}>
-        <Icon size={18} color={colors[foreground]} />
+        <Icon icon={icon} size={18} color={foreground} />
       </View>
       <View style={styles.content}>
         <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>

@@ -8,6 +8,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 import type { TouchableProps } from './Touchable';
@@ -65,7 +66,7 @@ function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactNode {
       title={option.title}
       subtitle={option.subtitle}
       leading={option.leading}
-      trailing={isSelected && <Check size={20} color={colors.accent} />}
+      trailing={isSelected && <Icon icon={Check} size={20} color="accent" />}
       style={[styles.option, isSelected && { backgroundColor: colors.accentSurface }]}
       onPress={onPress}
     />

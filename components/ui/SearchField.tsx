@@ -3,8 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
-
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -17,7 +16,6 @@ interface SearchFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps): ReactNode {
-  const colors = useTheme();
   return (
     <Input
       {...props}
@@ -27,7 +25,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       returnKeyType="search"
       leading={
         <View style={styles.icon}>
-          <Search size={19} color={colors.textSecondary} />
+          <Icon icon={Search} size={19} color="textSecondary" />
         </View>
       }
       trailing={

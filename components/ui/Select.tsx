@@ -6,6 +6,7 @@ import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Button } from './Button';
+import { Icon } from './Icon';
 import { buildOptionActions, OptionMenu, type OptionMenuHandle, type OptionMenuProps } from './OptionMenu';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -39,7 +40,7 @@ export function Select<Value>({
         <Text variant="rowTitle" style={styles.title}>
           {selectedTitle}
         </Text>
-        <ChevronDown size={20} color={colors.textSecondary} />
+        <Icon icon={ChevronDown} size={20} color="textSecondary" />
       </Touchable>
     </View>
   );

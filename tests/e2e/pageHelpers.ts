@@ -1,4 +1,5 @@
 const TOUCH_STEP_COUNT = 12;
+const REST_BEFORE_RELEASE_MS = 200;
 
 /** Stores `values` before the app starts. A reload keeps what the app wrote since. */
 export async function seedStorage(page, values) {
@@ -35,6 +36,8 @@ export async function performTouchStrokes(page, strokes, { shouldRelease = true 
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
   if (!shouldRelease) return;
+  // A release in motion starts a fling, and Chromium then uses the next tap to stop it.
+  await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,7 +12,7 @@ export function MistakeCallout({ children }: { children: ReactNode }): ReactNode
   return (
     <View style={[styles.callout, { backgroundColor: colors.warningSurface }]}>
       <View style={styles.overline}>
-        <TriangleAlert size={17} color={colors.warning} />
+        <Icon icon={TriangleAlert} size={17} color="warning" />
         <Text variant="label" color="warning" style={styles.overlineText}>
           Common mistake
         </Text>

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SelectButton } from '@/components/ui/Select';
-import { CIRCUIT_LABELS, CIRCUIT_TYPES, type CircuitType } from '@/constants/circuitTypes';
+import { CIRCUIT_LABELS, CIRCUIT_ROUTES, CIRCUIT_TYPES, type CircuitType } from '@/constants/circuitTypes';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -29,7 +29,7 @@ function CalculatorButton({ led }: { led: Led }): ReactNode {
 
   function openCalculator(type: CircuitType): void {
     dispatch(startWithLed({ type, led }));
-    router.navigate(type === 'array' ? '/planner' : `/calculator/${type}`);
+    router.navigate(CIRCUIT_ROUTES[type]);
   }
 
   if (led.isRgb) return <Button title={CALCULATOR_TITLE} onPress={() => openCalculator('rgb')} />;

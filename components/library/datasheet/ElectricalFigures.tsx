@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChannelDot } from '@/components/calculator/ChannelDot';
 import { CardSection } from '@/components/ui/Card';
 import { ColumnRow } from '@/components/ui/Row';
+import { COMPACT_STAT_WIDTH, StatGrid } from '@/components/ui/StatGrid';
 import { Text } from '@/components/ui/Text';
 import { RGB_CHANNEL_NAMES, RGB_CHANNELS, type RgbChannel } from '@/constants/circuitTypes';
 import { describeAssumptions, describeFigureScope, listElectricalRows } from '@/models/led/datasheetFigures';
@@ -12,8 +13,6 @@ import { getLedDie } from '@/models/led/ledDie';
 import type { Led } from '@/models/led/ledSchema';
 import { formatEnteredQuantity, formatRange } from '@/utils/formatQuantity';
 import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
-
-import { FigureRow, MIN_FIGURE_WIDTH } from './FigureRow';
 
 function ChannelFigures({ led, channel }: { led: Led; channel: RgbChannel }): ReactNode {
   const { typicalVolts, typicalAmps, minVolts, maxVolts } = getLedDie(led, channel);
@@ -43,14 +42,14 @@ export function ElectricalFigures({ led }: { led: Led }): ReactNode {
         {describeFigureScope(led)}
       </Text>
       {led.isRgb && (
-        <ColumnRow minColumnWidth={MIN_FIGURE_WIDTH}>
+        <ColumnRow minColumnWidth={COMPACT_STAT_WIDTH}>
           {RGB_CHANNELS.map((channel) => (
             <ChannelFigures key={channel} led={led} channel={channel} />
           ))}
         </ColumnRow>
       )}
       {listElectricalRows(led).map((figures, index) => (
-        <FigureRow key={index} figures={figures} />
+        <StatGrid isCompact key={index} stats={figures} />
       ))}
       {assumptions !== null && (
         <Text variant="caption" color="textSecondary">

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { NumberField } from '@/components/ui/NumberField';
 import { ColumnRow } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StatGrid } from '@/components/ui/StatGrid';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import {
@@ -17,8 +18,6 @@ import {
 } from '@/models/led/stripPower';
 import { formatPercent, formatQuantity } from '@/utils/formatQuantity';
 import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
-
-import { FigureRow } from './FigureRow';
 
 const LENGTH_OPTIONS = ['1', '2', '5'].map((text) => ({ value: text, title: `${text} m` }));
 
@@ -51,8 +50,9 @@ function StripPowerResult({ power }: { power: StripPower }): ReactNode {
           )}
         </Text>
       </View>
-      <FigureRow
-        figures={[
+      <StatGrid
+        isCompact
+        stats={[
           { label: 'Current', value: formatQuantity(amps, 'A'), testID: 'strip-current' },
           { label: 'Power', value: formatQuantity(watts, 'W'), testID: 'strip-watts' },
           { label: 'LEDs', value: String(ledCount) },
