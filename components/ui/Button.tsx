@@ -49,7 +49,7 @@ export function Button({
           background ? { backgroundColor: colors[background] } : styles.link,
         ]}
       >
-        {Icon && <Icon icon={icon} size={size === 'pill' ? 16 : 19} color={foreground} />}
+        {icon && <Icon icon={icon} size={size === 'pill' ? 16 : 19} color={foreground} />}
         <Text variant={size === 'pill' ? 'label' : 'rowTitle'} color={foreground} style={styles.title}>
           {title}
         </Text>

@@ -4,8 +4,7 @@ import { renameSync, rmSync } from 'node:fs';
 import { DEV_EXPORTS } from './devExports';
 
 for (const { directory, env } of Object.values(DEV_EXPORTS)) {
-  // Metro caches modules with their inlined EXPO_PUBLIC_ values, hence --clear.
-  execSync('expo export dev --platform web --clear', { stdio: 'inherit', env: { ...process.env, ...env } });
+  execSync('expo export --platform web', { cwd: 'dev', stdio: 'inherit', env: { ...process.env, ...env } });
   rmSync(directory, { recursive: true, force: true });
   renameSync('dev/dist', directory);
 }

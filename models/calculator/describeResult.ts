@@ -5,7 +5,7 @@ import { formatQuantity } from '@/utils/formatQuantity';
 
 import type { Calculation } from './evaluateForm';
 
-const NO_VALUE_TEXT = '—';
+export const NO_VALUE_TEXT = '—';
 
 export const UNSOLVED_STATUS_TEXTS: Record<Exclude<Branch['status'], 'solved'>, string> = {
   off: 'Off',
