@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import type { Point, Size } from '@/models/chart/chartTypes';
 
 const POINT_GAP = 10;
-const EDGE_GAP = SPACING.tiny;
+const EDGE_GAP = SPACING.small;
 const PREFERRED_SPACE = { width: 100, height: 70 };
 
 interface PointAnchorProps {

@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import { memo, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ChannelDot } from '@/components/calculator/ChannelDot';
@@ -23,6 +23,9 @@ import { formatDate } from '@/utils/formatDate';
 import { formatQuantity } from '@/utils/formatQuantity';
 
 import { SwipeToDelete } from './SwipeToDelete';
+
+// With less room for the name, the resistors wrap onto their own line.
+const MIN_TEXT_WIDTH = 86;
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'rename', label: 'Rename' },
@@ -54,6 +57,7 @@ export const DesignRow = memo(function DesignRow({
   onRename,
   onDelete,
 }: DesignRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const led = useAppSelector((state) => selectLed(state, design.ledRef));
   const longPress = useMemo(
     () =>
@@ -93,7 +97,7 @@ export const DesignRow = memo(function DesignRow({
           style={styles.row}
         >
           <LedThumbnail led={led} fallbackColor={fallbackColor} />
-          <View style={styles.text}>
+          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <Text variant="rowTitle">{design.name}</Text>
             <Text variant="caption" color="textSecondary">
               {subtitle}
@@ -117,13 +121,14 @@ export const DesignRow = memo(function DesignRow({
 
 const styles = StyleSheet.create({
   row: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,
     paddingHorizontal: SPACING.card,
     paddingVertical: 11,
   },
-  text: { flex: 1 },
-  resistors: { alignItems: 'flex-end', gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
+  resistors: { alignItems: 'flex-end', gap: 1, marginLeft: 'auto' },
   channel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
 });

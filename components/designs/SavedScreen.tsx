@@ -43,10 +43,11 @@ function NoDesignsState(): ReactNode {
 
 export function SavedScreen(): ReactNode {
   const designs = useAppSelector((state) => state.designs.items);
+  const hasDesigns = designs.length > 0;
   const { deletedCount, deleteWithUndo, undoLastDelete, clearUndoHistory } = useUndoableDelete();
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={!hasDesigns}
       header={<TabHeader title="Saved" />}
       footer={
         deletedCount > 0 && (
@@ -58,12 +59,12 @@ export function SavedScreen(): ReactNode {
         )
       }
     >
-      <StorageNotice storageKey="designs" style={styles.notice} />
-      {designs.length > 0 ? <DesignList designs={designs} onDelete={deleteWithUndo} /> : <NoDesignsState />}
+      <StorageNotice storageKey="designs" style={hasDesigns && styles.noticeAboveList} />
+      {hasDesigns ? <DesignList designs={designs} onDelete={deleteWithUndo} /> : <NoDesignsState />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.screen, marginBottom: SPACING.gap },
+  noticeAboveList: { marginHorizontal: SPACING.screen, marginBottom: SPACING.gap },
 });

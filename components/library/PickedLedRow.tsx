@@ -44,7 +44,7 @@ export const PickedLedRow = memo(function PickedLedRow({ led, target }: PickedLe
     <View style={styles.row}>
       <LedThumbnail led={led} />
       <View accessible testID="picked-led" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={3}>
           {led ? protectUnitSpaces(led.name) : 'Any LED'}
         </Text>
         <Text variant="caption" color="textSecondary">

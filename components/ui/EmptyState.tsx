@@ -46,7 +46,7 @@ export function EmptyState({ title, message, children }: EmptyStateProps): React
           </Text>
         )}
       </View>
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.large,
   },
   text: { gap: 6, maxWidth: 288 },
+  actions: { gap: SPACING.small, minWidth: 190, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

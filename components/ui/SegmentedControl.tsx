@@ -72,7 +72,7 @@ export function SegmentedControl<Value>({
 const TRACK_PADDING = 3;
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING },
+  group: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: TRACK_PADDING },
   track: { ...StyleSheet.absoluteFill, borderRadius: RADII.input },
   compactTrack: { top: TRACK_PADDING, bottom: TRACK_PADDING },
   option: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.input, paddingVertical: TRACK_PADDING },
