@@ -31,7 +31,7 @@ export function useCalculation(type: CircuitType): { resolvedForm: ResolvedForm;
     }
 
     readForm();
-    // The same calculator can be open in two tabs. The hidden one catches up when it regains focus.
+    // The same calculator can be open in two tabs. The hidden one reads the form when it regains focus.
     const unsubscribe = isFocused ? store.subscribe(readForm) : null;
     return () => {
       unsubscribe?.();

@@ -2,6 +2,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
+import { useLinkBlocker } from './useLinkBlocker';
+
 // iOS cannot dismiss a modal screen until a Dialog above it has finished fading out.
 const DIALOG_DISMISSAL_MS = Platform.OS === 'ios' ? 450 : 0;
 
@@ -26,6 +28,7 @@ export function useEditorExit(
   const [discardStep, setDiscardStep] = useState<'none' | 'confirming' | 'confirmed'>('none');
   const isClosing = isSaved || isDeleted || discardStep === 'confirmed';
 
+  useLinkBlocker(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges && !isClosing, () => {
     Keyboard.dismiss();
     setDiscardStep('confirming');

@@ -1,7 +1,14 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
+import { useCallback } from 'react';
 
-/** Returns a function that goes back, or to the hub when a link opened the screen directly. */
+/** Returns a stable function that closes the screen, or opens the hub when there is no screen to return to. */
 export function useGoBack(): () => void {
+  const navigation = useNavigation();
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace('/'));
+  return useCallback(() => {
+    // The second tap of a double tap arrives after the screen has lost focus.
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  }, [navigation, router]);
 }

@@ -1,5 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { listNewValues } from '@/models/inventory/listNewValues';
 import { formatResistance } from '@/models/resistor/formatResistance';
@@ -71,6 +72,8 @@ export function useInventoryEditor(): InventoryEditor {
 
   const removeValues = useCallback(
     (removedOhms: readonly number[]) => {
+      // The keyboard would cover Undo.
+      Keyboard.dismiss();
       applyEdit({ removedOhms });
       setFeedback({ message: `Removed ${summarizeValues(removedOhms)}`, edit: { removedOhms } });
     },

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { Led } from '@/models/led/ledSchema';
@@ -8,6 +7,7 @@ import { selectGraphInputs } from '@/models/store/graphSelectors';
 import { setGraphLed } from '@/models/store/graphSlice';
 import { selectResolvedForm } from '@/models/store/selectors';
 
+import { useGoBack } from './useGoBack';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 interface LedPick {
@@ -18,7 +18,7 @@ interface LedPick {
 
 export function useLedPick(target: PickerTarget): LedPick {
   const dispatch = useAppDispatch();
-  const router = useRouter();
+  const goBack = useGoBack();
   const pickedLedId = useAppSelector((state) =>
     target === 'graph'
       ? selectGraphInputs(state).led.id
@@ -29,9 +29,9 @@ export function useLedPick(target: PickerTarget): LedPick {
     (led: Led | null) => {
       if (target !== 'graph') dispatch(pickLed({ type: target, led }));
       else if (led) dispatch(setGraphLed(led.id));
-      router.back();
+      goBack();
     },
-    [dispatch, router, target],
+    [dispatch, goBack, target],
   );
   return { pickedLedId, pickAndClose };
 }

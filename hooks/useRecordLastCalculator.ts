@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import type { CircuitType } from '@/constants/circuitTypes';
 import { selectReadStatus } from '@/models/store/selectors';
@@ -11,7 +12,9 @@ export function useRecordLastCalculator(type: CircuitType): void {
   const dispatch = useAppDispatch();
   const isLoading = useAppSelector((state) => selectReadStatus(state, 'settings') === 'loading');
 
-  useEffect(() => {
-    if (!isLoading && type !== 'array') dispatch(setLastCalculator(type));
-  }, [dispatch, isLoading, type]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isLoading && type !== 'array') dispatch(setLastCalculator(type));
+    }, [dispatch, isLoading, type]),
+  );
 }

@@ -1,6 +1,7 @@
 import { impactAsync } from 'expo-haptics';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Design } from '@/models/design/designSchema';
 import { deleteDesign, upsertDesign } from '@/models/store/designsSlice';
@@ -24,6 +25,8 @@ export function useUndoableDelete(): UndoableDelete {
   const deleteWithUndo = useCallback(
     (design: Design) => {
       void impactAsync();
+      // The keyboard would cover Undo.
+      Keyboard.dismiss();
       dispatch(deleteDesign(design.id));
       setDeletedDesigns((designs) => [...designs, design]);
     },

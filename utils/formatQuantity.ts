@@ -36,6 +36,12 @@ export function formatEnteredQuantity(value: number, unit: string): string {
   return formatQuantity(value, unit, 6);
 }
 
+/** Formats a `value` above `limit` with enough digits to differ from it: `25.03 mA`, not `25 mA`. */
+export function formatExcess(value: number, limit: number, unit: string): string {
+  const digitCount = [3, 4, 5].find((count) => roundToSignificantDigits(value, count) > limit);
+  return formatQuantity(value, unit, digitCount ?? 6);
+}
+
 /** Formats as `4.75–5.25 V`. */
 export function formatRange(min: number, max: number, unit: string): string {
   return `${formatNumber(min)}–${formatNumber(max)} ${unit}`;

@@ -55,7 +55,7 @@ export function AdBanner(): ReactNode {
   );
 }
 
-// The banner is always on screen, so large text must not let it crowd out the content.
+// The banner is always on screen, so its height is limited at large text sizes.
 const MAX_FONT_SCALE = 1.2;
 
 const styles = StyleSheet.create({

@@ -71,7 +71,7 @@ export function CircuitScreen({ type, results: Results }: CircuitScreenProps): R
 
   return (
     <Screen
-      hasKeyboardToolbar
+      hasKeyboardToolbar={calculationToSave === null}
       toolbarSummary={summary}
       header={
         <StackHeader title={CIRCUIT_LABELS[type].title}>

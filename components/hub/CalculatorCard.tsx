@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { SplitRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { CIRCUIT_LABELS, CIRCUIT_ROUTES, type CalculatorType } from '@/constants/circuitTypes';
+import { CIRCUIT_LABELS, type CalculatorType } from '@/constants/circuitTypes';
 import { SPACING } from '@/constants/theme';
+import { useOpenFromHub } from '@/hooks/useOpenFromHub';
 import { useAppSelector } from '@/hooks/useStore';
 import { evaluateExample } from '@/models/calculator/evaluateExample';
 import type { LinkParams } from '@/models/calculator/parseLinkParams';
@@ -32,7 +32,7 @@ interface CalculatorCardProps {
 }
 
 export function CalculatorCard({ type, width, isFeatured = false }: CalculatorCardProps): ReactNode {
-  const router = useRouter();
+  const openCircuit = useOpenFromHub();
   const isLastUsed = useAppSelector((state) => state.settings.lastCalculator === type);
   const spec = useMemo(() => buildDiagramSpec(evaluateExample(type, THUMBNAIL_EXAMPLES[type])), [type]);
   const { name, summary } = CIRCUIT_LABELS[type];
@@ -45,7 +45,7 @@ export function CalculatorCard({ type, width, isFeatured = false }: CalculatorCa
   return (
     <Touchable
       label={`${name}, ${summary}${isLastUsed ? ', last used' : ''}`}
-      onPress={() => router.navigate(CIRCUIT_ROUTES[type])}
+      onPress={() => openCircuit(type)}
       style={{ width }}
     >
       <Card isFlush style={styles.card}>

@@ -15,18 +15,13 @@ import { Screen } from '@/components/ui/Screen';
 import { CALCULATOR_TYPES, CIRCUIT_LABELS } from '@/constants/circuitTypes';
 import { SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { useOpenFromHub } from '@/hooks/useOpenFromHub';
 
 import { CalculatorCard } from './CalculatorCard';
 
 const MIN_CARD_WIDTH = 110;
 
 const TOOLS = [
-  {
-    href: '/planner',
-    icon: LayoutGrid,
-    title: CIRCUIT_LABELS.array.title,
-    subtitle: CIRCUIT_LABELS.array.summary,
-  },
   {
     href: '/resistor-decoder',
     icon: ScanLine,
@@ -38,6 +33,7 @@ const TOOLS = [
 
 export function HubScreen(): ReactNode {
   const router = useRouter();
+  const openCircuit = useOpenFromHub();
   const { fontScale } = useWindowDimensions();
   const contentWidth = useContentWidth();
   const halfWidth = Math.floor((contentWidth - SPACING.gap) / 2);
@@ -67,9 +63,15 @@ export function HubScreen(): ReactNode {
 
       <SectionHeader title="Tools" />
       <Card isFlush>
-        {TOOLS.map(({ href, icon, title, subtitle }, index) => (
+        <ListRow
+          title={CIRCUIT_LABELS.array.title}
+          subtitle={CIRCUIT_LABELS.array.summary}
+          leading={<IconTile icon={LayoutGrid} />}
+          onPress={() => openCircuit('array')}
+        />
+        {TOOLS.map(({ href, icon, title, subtitle }) => (
           <Fragment key={href}>
-            {index > 0 && <Divider />}
+            <Divider />
             <ListRow
               title={title}
               subtitle={subtitle}

@@ -1,8 +1,7 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { HubButton } from '@/components/shell/HubButton';
 import { Card, CardSection } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { CoverSpec } from '@/models/lessons/lessonTypes';
@@ -13,7 +12,6 @@ const COVER: CoverSpec = { kind: 'leds', ledIds: ['5mm-red', '5mm-amber', '5mm-t
 
 /** Replaces the LessonCard when there is no further lesson to offer. */
 export function CourseEndCard({ title }: { title: string }): ReactNode {
-  const router = useRouter();
   return (
     <Card isFlush>
       <LessonCover cover={COVER} />
@@ -24,7 +22,7 @@ export function CourseEndCard({ title }: { title: string }): ReactNode {
           </Text>
           <Text color="textSecondary">Now build something of your own.</Text>
         </View>
-        <Button title="Go to the calculators" variant="secondary" onPress={() => router.navigate('/')} />
+        <HubButton variant="secondary" />
       </CardSection>
     </Card>
   );

@@ -18,6 +18,7 @@ import {
   describeAssumptions,
   describeRemedy,
   explainDifference,
+  explainSupplyOverload,
   explainVerdict,
 } from '@/models/realWorld/describeRealWorld';
 import type { BranchContext } from '@/models/realWorld/solveCorner';
@@ -61,7 +62,9 @@ export function BranchCheck({
 }: BranchCheckProps): ReactNode {
   const { verdict } = check;
   const { channel } = context.branch.inputs;
-  const difference = explainDifference(context, check);
+  const explanation = [explainDifference(context, check), explainSupplyOverload(context, check)]
+    .join(' ')
+    .trim();
   const verdictExplanation = explainVerdict(context, check);
   const isOverLimit = verdict?.level === 'overLimit';
   const remedy = verdict && verdict.level !== 'withinLimits' ? verdict.remedy : null;
@@ -82,7 +85,7 @@ export function BranchCheck({
         rangeColor={isOverLimit ? 'warning' : 'accent'}
         testIdPrefix={testIdPrefix}
       />
-      {difference !== null && <Text variant="detail">{protectUnitSpaces(difference)}</Text>}
+      {explanation !== '' && <Text variant="detail">{protectUnitSpaces(explanation)}</Text>}
       {verdictExplanation !== null && (
         <Notice tone={isOverLimit ? 'warning' : 'info'} message={verdictExplanation}>
           {remedy && (

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { checkTrialSupplyLimit } from '@/models/calculator/listWarnings';
+import { listTrialWarnings } from '@/models/calculator/listWarnings';
 import { calculateBranchLoad } from '@/models/circuit/calculateBranch';
 import { getBranchName } from '@/models/circuit/getBranchName';
 import { checkRealWorld, type ResistorChoice } from '@/models/realWorld/checkRealWorld';
@@ -33,7 +33,6 @@ function TrialResult({ context, ohms, ratingWatts, onTryResistor }: TrialResultP
   const { inputs } = context.branch;
   const check = checkRealWorld(context, ohms, ratingWatts);
   const stats = createLoadStats(inputs, calculateBranchLoad(inputs, ohms));
-  const supplyWarning = checkTrialSupplyLimit(context, ohms);
   useAnnouncement(`${stats.current.label}: ${stats.current.value}`);
 
   return (
@@ -41,7 +40,9 @@ function TrialResult({ context, ohms, ratingWatts, onTryResistor }: TrialResultP
       <Card isFlush>
         <CardSection>
           <ResistorHeadline {...check.resistor} testIdPrefix={TEST_ID_PREFIX} />
-          {supplyWarning && <Notice tone="warning" {...supplyWarning} />}
+          {listTrialWarnings(context, check).map((warning) => (
+            <Notice key={warning.title} tone="warning" {...warning} />
+          ))}
         </CardSection>
         <Divider />
         <CardSection>

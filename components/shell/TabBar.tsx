@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AdBanner } from '@/components/ads/AdBanner';
@@ -10,6 +10,8 @@ import { SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 const ICON_SIZE = 23;
+// The tab role has no accessibility trait on iOS.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The ad slot and the bottom tabs. Both hide, without unmounting, while the keyboard is open. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -40,7 +42,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             return (
               <Touchable
                 key={route.key}
-                role="tab"
+                role={TAB_ROLE}
                 label={title}
                 aria-selected={isSelected}
                 onPress={selectTab}

@@ -5,6 +5,8 @@ import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import { BOARD_COLORS, RADII } from '@/constants/theme';
 
 const GRID_PITCH = 14;
+// Larger than any board. The native views cache a percentage-sized Rect and do not update it on resize.
+const GRID_EXTENT = 2000;
 
 const DotGrid = memo(function DotGrid(): ReactNode {
   const patternId = useId();
@@ -15,7 +17,7 @@ const DotGrid = memo(function DotGrid(): ReactNode {
           <Circle cx={GRID_PITCH / 2} cy={GRID_PITCH / 2} r={1} fill={BOARD_COLORS.grid} />
         </Pattern>
       </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+      <Rect width={GRID_EXTENT} height={GRID_EXTENT} fill={`url(#${patternId})`} />
     </Svg>
   );
 });

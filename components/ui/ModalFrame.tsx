@@ -28,6 +28,7 @@ export function ModalFrame({ alignment, onClose, onShow, children }: ModalFrameP
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.backdrop }]}>
         <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.fill, { justifyContent: alignment, paddingTop: insets.top + SPACING.gap }]}
         >

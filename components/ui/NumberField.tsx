@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TEXT_STYLES } from '@/constants/theme';
 
@@ -14,11 +14,12 @@ interface NumberFieldProps extends InputProps {
   heading?: ReactNode;
 }
 
-const MAX_FULL_SIZE_LENGTH = 3;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 /** Render the field's error with FieldError below its row, where the message has the full width. */
 export function NumberField({ label, unit, heading, style, ...inputProps }: NumberFieldProps): ReactNode {
-  const isLong = inputProps.value.length > MAX_FULL_SIZE_LENGTH;
+  // The style must not depend on `value`: with selectTextOnFocus, a layout change makes Android select the text again.
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   return (
     <View>
       {heading === undefined ? <FieldLabel>{label}</FieldLabel> : heading}
@@ -28,7 +29,7 @@ export function NumberField({ label, unit, heading, style, ...inputProps }: Numb
         keyboardType="decimal-pad"
         autoCorrect={false}
         selectTextOnFocus
-        style={[styles.number, isLong && styles.longNumber, style]}
+        style={[styles.number, isNarrow && styles.narrowNumber, style]}
         trailing={
           <Text aria-hidden variant="detail" color="textSecondary" style={styles.unit}>
             {unit}
@@ -42,6 +43,6 @@ export function NumberField({ label, unit, heading, style, ...inputProps }: Numb
 
 const styles = StyleSheet.create({
   number: { fontFamily: TEXT_STYLES.input.fontFamily, fontSize: TEXT_STYLES.input.fontSize, paddingRight: 0 },
-  longNumber: { fontSize: 16, paddingLeft: 7 },
+  narrowNumber: { fontSize: 16, paddingLeft: 7 },
   unit: { paddingLeft: 1, paddingRight: 7 },
 });

@@ -132,6 +132,7 @@ export function OptionMenu<Value>({
             {label}
           </Text>
         ),
+        accessibilityLabel: label,
         initialNumToRender: items.length,
       }}
       renderRightIcon={() => null}

@@ -1,6 +1,6 @@
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
@@ -8,8 +8,8 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { KeyboardToolbar, type ToolbarSummary } from './KeyboardToolbar';
 
-// Space between the focused field and the keyboard: the toolbar and a two-line error.
-const KEYBOARD_CLEARANCE = 130;
+// The part of the window's height kept free between the caret and the keyboard, for the toolbar and an error.
+const KEYBOARD_CLEARANCE_FRACTION = 0.26;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -21,23 +21,15 @@ interface ScreenProps {
   hasBottomInset?: boolean;
   hasKeyboardToolbar?: boolean;
   toolbarSummary?: ToolbarSummary;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** Owns the safe-area insets, the centred column, scrolling and keyboard avoidance of a screen. */
 export function Screen(props: ScreenProps): ReactNode {
-  const {
-    header,
-    footer,
-    isScrollable = true,
-    hasBottomInset,
-    hasKeyboardToolbar,
-    scrollRef,
-    children,
-  } = props;
+  const { header, footer, isScrollable = true, hasBottomInset, hasKeyboardToolbar, children } = props;
   const colors = useTheme();
   const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
   const insetStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -51,8 +43,7 @@ export function Screen(props: ScreenProps): ReactNode {
         <View style={styles.column}>{header}</View>
         {isScrollable ? (
           <KeyboardAwareScrollView
-            ref={scrollRef}
-            bottomOffset={KEYBOARD_CLEARANCE}
+            bottomOffset={KEYBOARD_CLEARANCE_FRACTION * windowSize.height}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}
           >

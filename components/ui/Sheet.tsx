@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 interface SheetProps {
   title: string;
-  /** Keeps the sheet at full height, so that a field in it stays put while the content changes. */
+  /** Keeps the sheet at full height, so that a field in it does not move when the content changes. */
   isFullHeight?: boolean;
   onClose: () => void;
   onShow?: () => void;

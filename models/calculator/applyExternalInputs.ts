@@ -55,6 +55,7 @@ export function applyExternalInputs(baseForm: CalculatorForm, inputs: ExternalIn
   const layoutCount = parseField('seriesCount', String(inputs.n));
   return {
     ...form,
+    hasExternalInputs: true,
     parallelMode: inputs.parallelMode ?? form.parallelMode,
     rgbConfig: inputs.rgbConfig ?? form.rgbConfig,
     eSeries: inputs.eSeries ?? form.eSeries,

@@ -2,7 +2,7 @@ import { RGB_CHANNELS, type CircuitType, type ParallelMode, type RgbConfig } fro
 import type { ESeries } from '@/constants/eSeries';
 import type { SupplyPreset } from '@/constants/supplyPresets';
 import { isHeadroomLow } from '@/models/circuit/calculateBranch';
-import { DEFAULT_TYPICAL_MA } from '@/models/led/ledDie';
+import { DEFAULT_TYPICAL_MA, listTypicalPoints } from '@/models/led/ledDie';
 import type { Led } from '@/models/led/ledSchema';
 
 import { getDieFields, listCurrentFields, parseField, type FieldName, type FieldTexts } from './fields';
@@ -23,7 +23,9 @@ export interface CalculatorForm {
   supplyPresetId: string | null;
   /** Planner only: the string length of the selected layout. Null selects the recommended layout. */
   layoutSeriesCount: number | null;
-  /** The design that was reopened or last saved from this form. */
+  /** The inputs came from a link, a lesson or a design. */
+  hasExternalInputs: boolean;
+  /** The reopened design, which Update replaces. */
   designId: string | null;
   /** Messages about the parameters of the opening link that were not applied. */
   linkErrors: string[];
@@ -73,6 +75,7 @@ export function createExampleForm(type: CircuitType): CalculatorForm {
     ledId: null,
     supplyPresetId: null,
     layoutSeriesCount: null,
+    hasExternalInputs: false,
     designId: null,
     linkErrors: [],
   };
@@ -115,6 +118,7 @@ export function applyLed(form: CalculatorForm, led: Led | null): CalculatorForm 
     ...form,
     texts,
     typedFields: form.typedFields.filter((field) => !currentFields.includes(field)),
+    lastValidValues: { ...form.lastValidValues, forwardVolts: led.vfTyp },
     rgbConfig: led.commonPin === null ? form.rgbConfig : ledRgbConfig,
     ledId: led.id,
     layoutSeriesCount: null,
@@ -123,11 +127,12 @@ export function applyLed(form: CalculatorForm, led: Led | null): CalculatorForm 
 }
 
 /** Starts a new design with `led`. Unless the user chose the supply, selects a common one that can drive the LED. */
-export function startFormWithLed(form: CalculatorForm, led: Led): CalculatorForm {
-  const ledForm = { ...applyLed(form, led), designId: null };
+export function startFormWithLed(previousForm: CalculatorForm, led: Led): CalculatorForm {
+  const form = previousForm.hasExternalInputs ? createExampleForm(previousForm.type) : previousForm;
+  const ledForm = applyLed(form, led);
   if (form.typedFields.includes('supplyVolts')) return ledForm;
 
-  const dieVolts = Object.values(led.rgbChannels ?? { led }).map(({ vfTyp }) => vfTyp);
+  const dieVolts = listTypicalPoints(led).map(({ vfTyp }) => vfTyp);
   const stringVolts = Math.max(...dieVolts) * form.lastValidValues.seriesCount;
   const exampleVolts = Number(EXAMPLE_TEXTS[form.type].supplyVolts);
   const supplyVolts =

@@ -11,7 +11,8 @@ import { solveForm } from './solveForm';
 
 /** Counts the branches that share the preset's current limit. */
 function countSharingBranches(form: CalculatorForm, preset: SupplyPreset, eSeries: ESeries): number {
-  if (form.type === 'array') return solveForm(form, eSeries).selectedLayout?.stringCount ?? 1;
+  // The recommended layout sets the current, so that selecting another does not change the listed figures.
+  if (form.type === 'array') return solveForm(form, eSeries).layouts[0]?.stringCount ?? 1;
   if (form.type !== 'rgb') return form.lastValidValues.stringCount;
   if (hasPinPerChannel(preset, getTopology(form))) return 1;
 

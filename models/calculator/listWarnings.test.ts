@@ -8,6 +8,8 @@ it.each([
   ['single', { vs: '3.3', vf: '3' }, ['Low headroom']],
   ['parallel', { supplyPreset: 'usb', ifMa: '20', m: '26' }, ['Too much current for this supply']],
   ['rgb', { supplyPreset: 'uno-r3-pin' }, []],
+  ['rgb', { ledRef: '5mm-rgb-common-anode' }, []],
+  ['rgb', { ledRef: '5mm-rgb-common-anode', rgbConfig: 'commonCathode' }, ['This LED has a common anode']],
   ['rgb', { vs: '3.3' }, ['Low headroom: green', 'Low headroom: blue']],
 ])('warns about %s with %j: %j', (type, params, expectedTitles) => {
   expect(listWarnings(evaluateExample(type, params)).map(({ title }) => title)).toEqual(expectedTitles);

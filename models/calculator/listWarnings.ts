@@ -1,13 +1,19 @@
 import type { SupplyPreset } from '@/constants/supplyPresets';
-import { calculateBranchLoad, type Branch } from '@/models/circuit/calculateBranch';
+import type { Branch } from '@/models/circuit/calculateBranch';
 import type { Circuit } from '@/models/circuit/calculateCircuit';
 import { getBranchName } from '@/models/circuit/getBranchName';
 import { getLedDie } from '@/models/led/ledDie';
 import type { Led } from '@/models/led/ledSchema';
+import type { RealWorldCheck } from '@/models/realWorld/checkRealWorld';
 import type { BranchContext } from '@/models/realWorld/solveCorner';
 import { isListedRating } from '@/models/resistor/powerRating';
 import { hasPinPerChannel } from '@/models/supply/supplyPreset';
-import { formatEnteredQuantity, formatQuantity } from '@/utils/formatQuantity';
+import {
+  formatEnteredQuantity,
+  formatExcess,
+  formatQuantity,
+  roundToSignificantDigits,
+} from '@/utils/formatQuantity';
 import { isAtLeast } from '@/utils/isAtLeast';
 
 import type { Calculation } from './evaluateForm';
@@ -17,16 +23,20 @@ export interface CircuitWarning {
   message: string;
 }
 
-function checkOverCurrent({ inputs }: Branch, led: Led | null): CircuitWarning | null {
+function checkOverCurrent(
+  { inputs }: Branch,
+  led: Led | null,
+  currentAmps = inputs.targetCurrentAmps,
+): CircuitWarning | null {
   if (led === null) return null;
   const { maxAmps, typicalAmps } = getLedDie(led, inputs.channel);
   const limitAmps = maxAmps ?? typicalAmps;
-  if (isAtLeast(limitAmps, inputs.targetCurrentAmps)) return null;
+  if (isAtLeast(limitAmps, currentAmps)) return null;
 
   const limit = `${formatEnteredQuantity(limitAmps, 'A')} ${maxAmps === null ? 'typical current' : 'maximum'}`;
   return {
     title: 'Over-current',
-    message: `${formatEnteredQuantity(inputs.targetCurrentAmps, 'A')} exceeds this LED’s ${limit}. Lower the current or pick a higher-power LED.`,
+    message: `${formatEnteredQuantity(currentAmps, 'A')} exceeds this LED’s ${limit}. Lower the current or pick a higher-power LED.`,
   };
 }
 
@@ -65,22 +75,32 @@ function checkSupplyLimit(currentAmps: number, preset: SupplyPreset | null): Cir
   const remedy = isPin ? 'switch the LEDs with a transistor' : 'use a stronger supply';
   return {
     title: `Too much current for this ${isPin ? 'pin' : 'supply'}`,
-    message: `${formatQuantity(currentAmps, 'A')} exceeds its ${formatQuantity(preset.limitMa / 1000, 'A')} limit. Lower the LED current or ${remedy}.`,
+    message: `${formatExcess(currentAmps, preset.limitMa / 1000, 'A')} exceeds its ${formatQuantity(preset.limitMa / 1000, 'A')} limit. Lower the LED current or ${remedy}.`,
   };
 }
 
-/** Checks the preset's current limit with a resistor of `ohms` in place of the branch's snapped one. */
-export function checkTrialSupplyLimit(
-  { branch, circuit, preset }: BranchContext,
-  ohms: number,
-): CircuitWarning | null {
+function checkCommonPin({ topology }: Circuit, led: Led | null): CircuitWarning | null {
+  const wiredPin = topology === 'rgbCommonAnode' ? 'anode' : 'cathode';
+  if (!led?.isRgb || led.commonPin === null || led.commonPin === wiredPin) return null;
+  return {
+    title: `This LED has a common ${led.commonPin}`,
+    message: `It will not light when wired as a common ${wiredPin}. Change the common pin, or pick another LED.`,
+  };
+}
+
+/** Lists the warnings for a tried resistor that its real-world verdict does not cover. */
+export function listTrialWarnings(
+  { branch, circuit, led, preset }: BranchContext,
+  { formulaAmps, verdict }: RealWorldCheck,
+): CircuitWarning[] {
   const { inputs, load } = branch;
-  const branchAmps = inputs.stringCount * calculateBranchLoad(inputs, ohms).ledCurrentAmps;
+  const branchAmps = inputs.stringCount * formulaAmps;
   const otherAmps = circuit.totalCurrentAmps - inputs.stringCount * load.ledCurrentAmps;
-  return checkSupplyLimit(
-    hasPinPerChannel(preset, circuit.topology) ? branchAmps : branchAmps + otherAmps,
-    preset,
-  );
+  const supplyAmps = hasPinPerChannel(preset, circuit.topology) ? branchAmps : branchAmps + otherAmps;
+  return [
+    checkSupplyLimit(supplyAmps, preset),
+    verdict === null ? checkOverCurrent(branch, led, roundToSignificantDigits(formulaAmps, 3)) : null,
+  ].filter((warning) => warning !== null);
 }
 
 /** Lists the amber warnings. In a circuit with several branches, a branch's warning names it. */
@@ -102,7 +122,9 @@ export function listWarnings({ circuit, led, preset }: Calculation): CircuitWarn
       .map((warning) => nameBranchWarning(warning, branch, circuit)),
   );
   const supplyWarning = isLimitPerBranch ? null : checkSupplyLimit(circuit.totalCurrentAmps, preset);
-  return supplyWarning ? [supplyWarning, ...branchWarnings] : branchWarnings;
+  return [checkCommonPin(circuit, led), supplyWarning, ...branchWarnings].filter(
+    (warning) => warning !== null,
+  );
 }
 
 function nameBranchWarning(warning: CircuitWarning, branch: Branch, circuit: Circuit): CircuitWarning {

@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 
 import type { ESeries } from '@/constants/eSeries';
+import { NO_VALUE_TEXT, UNSOLVED_STATUS_TEXTS } from '@/models/calculator/describeResult';
 import type { Led } from '@/models/led/ledSchema';
 import { formatExactResistance, STANDARD_OHMS } from '@/models/resistor/standardValues';
 import { formatEnteredQuantity, formatQuantity } from '@/utils/formatQuantity';
@@ -16,8 +17,6 @@ import {
 } from './emitters';
 
 const RESISTANCE_AXIS_FACTOR = 1.1;
-
-const MISSING_VALUE_TEXT = '—';
 
 function calculateSnappedOhms(emitter: Emitter, supplyVolts: number, eSeries: ESeries): number | null {
   const branch = calculateEmitterBranch(emitter, supplyVolts, eSeries);
@@ -39,7 +38,7 @@ function createExactFunction(emitter: Emitter, supplyRange: Range, eSeries: ESer
     calculateValue,
     describeValue: (volts) => {
       const ohms = calculateValue(volts);
-      return ohms === null ? MISSING_VALUE_TEXT : formatExactResistance(ohms, eSeries);
+      return ohms === null ? NO_VALUE_TEXT : formatExactResistance(ohms, eSeries);
     },
     samplePoints: () => points,
   };
@@ -69,7 +68,7 @@ function createStandardFunction(emitter: Emitter, supplyRange: Range, eSeries: E
     calculateValue,
     describeValue: (volts) => {
       const ohms = calculateValue(volts);
-      return ohms === null ? MISSING_VALUE_TEXT : formatQuantity(ohms, 'Ω');
+      return ohms === null ? NO_VALUE_TEXT : formatQuantity(ohms, 'Ω');
     },
     samplePoints: () => points,
   };
@@ -81,8 +80,8 @@ function explainMissingValue(
   eSeries: ESeries,
 ): string | null {
   const statuses = emitters.map((emitter) => calculateEmitterBranch(emitter, supplyVolts, eSeries).status);
-  if (statuses.includes('supplyTooLow')) return 'Supply too low';
-  return statuses.includes('driverRequired') ? 'Use a constant-current driver' : null;
+  if (statuses.includes('supplyTooLow')) return UNSOLVED_STATUS_TEXTS.supplyTooLow;
+  return statuses.includes('driverRequired') ? UNSOLVED_STATUS_TEXTS.driverRequired : null;
 }
 
 function describeRequirement(emitter: Emitter, supplyVolts: number, eSeries: ESeries): string {

@@ -56,7 +56,7 @@ function createInvalidGraph(errors: GraphFieldError[]): Graph {
 }
 
 /** Calls `buildSpec` if `supplyVolts`, the value of `field`, lights at least one emitter. */
-function plotIfLit(
+function buildSupplyGraph(
   { led, eSeries }: GraphInputs,
   field: GraphField,
   supplyVolts: number,
@@ -103,7 +103,7 @@ function evaluateResistanceSupply(inputs: GraphInputs): Graph {
     const message = `The range must end at least ${MIN_SUPPLY_SPAN_VOLTS} V above ${min.value} V.`;
     return createInvalidGraph([{ field: 'maxSupplyVolts', message }]);
   }
-  return plotIfLit(inputs, 'maxSupplyVolts', max.value, () =>
+  return buildSupplyGraph(inputs, 'maxSupplyVolts', max.value, () =>
     buildResistanceSupplySpec(led, { min: min.value, max: max.value }, eSeries),
   );
 }
@@ -114,7 +114,7 @@ function evaluatePowerCurrent(inputs: GraphInputs): Graph {
 
   const supply = parseBoundedNumber(texts.supplyVolts, SUPPLY_VOLTS_LIMITS);
   if (!supply.isValid) return createInvalidGraph(listParseErrors('supplyVolts', supply));
-  return plotIfLit(inputs, 'supplyVolts', supply.value, () =>
+  return buildSupplyGraph(inputs, 'supplyVolts', supply.value, () =>
     buildPowerCurrentSpec(led, supply.value, eSeries),
   );
 }

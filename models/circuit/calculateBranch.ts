@@ -1,7 +1,7 @@
 import type { RgbChannel } from '@/constants/circuitTypes';
 import type { ESeries } from '@/constants/eSeries';
 import { MIN_RESISTOR_OHMS } from '@/constants/inputLimits';
-import { POWER_SAFETY_FACTOR, roundUpToRating } from '@/models/resistor/powerRating';
+import { suggestRating } from '@/models/resistor/powerRating';
 import { snapResistance } from '@/models/resistor/standardValues';
 import { isAtLeast } from '@/utils/isAtLeast';
 
@@ -73,7 +73,7 @@ export function calculateBranchLoad(inputs: BranchInputs, ohms: number): BranchL
     resistorVolts,
     resistorCurrentAmps,
     resistorWatts,
-    ratingWatts: roundUpToRating(POWER_SAFETY_FACTOR * resistorWatts),
+    ratingWatts: suggestRating(resistorWatts),
     ledCurrentAmps,
     ledWatts: inputs.forwardVolts * ledCurrentAmps,
   };

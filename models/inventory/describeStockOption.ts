@@ -1,11 +1,6 @@
 import { calculateBranchLoad, type BranchLoad, type SolvedBranch } from '@/models/circuit/calculateBranch';
 import { formatResistance } from '@/models/resistor/formatResistance';
-import {
-  describeRating,
-  isListedRating,
-  POWER_SAFETY_FACTOR,
-  roundUpToRating,
-} from '@/models/resistor/powerRating';
+import { describeRating, isListedRating, suggestRating } from '@/models/resistor/powerRating';
 import { formatExactResistance } from '@/models/resistor/standardValues';
 import { formatQuantity } from '@/utils/formatQuantity';
 
@@ -41,7 +36,7 @@ function describeParts({ topology, partOhms }: ResistorCombination, load: Branch
   return distinctOhms.map((ohms) => {
     const watts =
       topology === 'series' ? load.resistorCurrentAmps ** 2 * ohms : load.resistorVolts ** 2 / ohms;
-    const ratingWatts = roundUpToRating(POWER_SAFETY_FACTOR * watts);
+    const ratingWatts = suggestRating(watts);
     return {
       ohms,
       powerText: formatQuantity(watts, 'W') + powerSuffix,

@@ -29,9 +29,10 @@ function isStandardResistance(text: string): boolean {
   );
 }
 
-/** True for `4,7k`. False for `10,22`, because no standard resistor is 10.22 Ω. */
+/** True for `4,7k`. False for `10,22` and `22,1k`, which are not E24 values and may be two resistors. */
 function hasDecimalComma(text: string): boolean {
-  return DECIMAL_COMMA.test(text) && isStandardResistance(text);
+  const parsed = parseResistance(text);
+  return DECIMAL_COMMA.test(text) && parsed.isValid && STANDARD_OHMS.E24.includes(parsed.value);
 }
 
 /** True for `10 000` and `4 700`. False for `10 100`, where both numbers are standard resistances. */

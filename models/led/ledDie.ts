@@ -52,3 +52,8 @@ export function getLedDie(led: Led, channel?: RgbChannel): LedDie {
 export function getTypicalAmps(led: Led | null, channel?: RgbChannel): number {
   return led ? getLedDie(led, channel).typicalAmps : DEFAULT_TYPICAL_MA / 1000;
 }
+
+/** Returns one point for each channel of an RGB part, or the part's own. */
+export function listTypicalPoints(led: Led): Pick<Led, 'vfTyp' | 'ifTypMa'>[] {
+  return led.rgbChannels ? Object.values(led.rgbChannels) : [led];
+}

@@ -7,7 +7,7 @@ import { parseBoundedNumber } from '@/utils/parseBoundedNumber';
 import type { ParseResult } from '@/utils/parseDecimal';
 import { parseName } from '@/utils/parseName';
 
-import { DEFAULT_TYPICAL_MA } from './ledDie';
+import { DEFAULT_TYPICAL_MA, listTypicalPoints } from './ledDie';
 import type { LedForm } from './ledForm';
 import {
   isFieldApplicable,
@@ -70,7 +70,7 @@ function buildTypicalPoint(
 
 /** Checks the optional limits against the typical values. Each error belongs to the optional field. */
 function findConflicts(led: CustomLed): LedFormErrors {
-  const dies = Object.values(led.rgbChannels ?? { led });
+  const dies = listTypicalPoints(led);
   const typicalMa = Math.max(...dies.map(({ ifTypMa }) => ifTypMa));
   const continuousMa = Math.max(typicalMa, led.ifMaxMa ?? 0);
   const typicalMw = Math.max(...dies.map(({ vfTyp, ifTypMa }) => vfTyp * ifTypMa));

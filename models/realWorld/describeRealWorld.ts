@@ -1,5 +1,5 @@
 import { formatRating } from '@/models/resistor/powerRating';
-import { formatPercent, formatQuantity, formatRange } from '@/utils/formatQuantity';
+import { formatExcess, formatPercent, formatQuantity, formatRange } from '@/utils/formatQuantity';
 import { isAtLeast } from '@/utils/isAtLeast';
 
 import type { RealWorldCheck, ResistorChoice } from './checkRealWorld';
@@ -36,6 +36,18 @@ export function explainDifference(
   return `${opening} ${subject} drops ${isLower ? 'as much as' : 'only'} ${formatQuantity(expected.ledVolts, 'V')} at this current.`;
 }
 
+/** Null unless the expected current exceeds the preset's limit while the formula's current is within it. */
+export function explainSupplyOverload(
+  { branch, preset }: BranchContext,
+  { expected, formulaAmps }: RealWorldCheck,
+): string | null {
+  if (preset?.limitMa === undefined) return null;
+  const stringLimitAmps = preset.limitMa / 1000 / branch.inputs.stringCount;
+  if (isAtLeast(stringLimitAmps, expected.currentAmps) || !isAtLeast(stringLimitAmps, formulaAmps))
+    return null;
+  return `The expected current is over this ${preset.group === 'pin' ? 'pin' : 'supply'}’s ${preset.limitMa} mA limit, so set a lower LED current.`;
+}
+
 /** Names what differs from the checked resistor: `160 Ω`, `1/4 W` or `160 Ω, 1/4 W`. */
 export function describeRemedy(remedy: ResistorChoice, resistor: ResistorChoice): string {
   const ohms = remedy.ohms === resistor.ohms ? [] : [formatQuantity(remedy.ohms, 'Ω')];
@@ -56,7 +68,7 @@ export function explainVerdict(
       : 'Only if every tolerance goes the wrong way,';
   const excess =
     verdict.exceededLimit === 'current'
-      ? `the LED takes ${formatQuantity(verdict.point.currentAmps, 'A')}, over its ${formatQuantity(limitAmps, 'A')} limit.`
+      ? `the LED takes ${formatExcess(verdict.point.currentAmps, limitAmps, 'A')}, over its ${formatQuantity(limitAmps, 'A')} limit.`
       : `the resistor takes ${formatQuantity(verdict.point.resistorWatts, 'W')}, over its ${formatRating(resistor.ratingWatts)} rating.`;
   const advice = verdict.remedy
     ? `${describeRemedy(verdict.remedy, resistor)} would be within limits.`

@@ -25,7 +25,9 @@ it.each([
   ['220 V', /such as 220/],
   ['4.7k7', /plain number/],
   ['4,700', /two ways/],
+  ['10.000', /Type 10 or 10000/],
   ['5 mΩ', /milliohms/],
+  ['5 mOhm', /milliohms/],
   ['0.5', /from 1 Ω/],
   ['11M', /to 10 MΩ/],
 ])('rejects %j and names the cause', (text, expectedMessage) => {

@@ -19,6 +19,10 @@ export function roundUpToRating(watts: number): number {
   );
 }
 
+export function suggestRating(dissipatedWatts: number): number {
+  return roundUpToRating(POWER_SAFETY_FACTOR * dissipatedWatts);
+}
+
 export function isListedRating(ratingWatts: number): boolean {
   return LISTED_RATINGS_WATTS.includes(ratingWatts);
 }

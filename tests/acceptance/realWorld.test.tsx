@@ -87,6 +87,12 @@ describe('the real-world check', () => {
     expect(screen.getByText('Within limits')).toBeOnTheScreen();
   });
 
+  it('says when only the expected current exceeds the limit of a pin', async () => {
+    await renderApp('/calculator/single?ledRef=3mm-white&supplyPreset=microbit-pin');
+
+    expect(screen.getByTestId('real-world-check')).toHaveTextContent(/over this pin’s 5 mA limit/);
+  });
+
   it('shows an expected current for each RGB channel', async () => {
     await renderApp('/calculator/rgb');
 
@@ -119,6 +125,14 @@ describe('other resistors', () => {
     await enterText('tried-resistance-input', '1k5');
 
     expect(screen.getByTestId('tried-actual-current')).toHaveTextContent('2 mA');
+  });
+
+  it('warns when a tried shared resistor exceeds the maximum LED current', async () => {
+    await renderApp('/calculator/parallel?parallelMode=shared&ledRef=5mm-red');
+    await pressButton('Try a value');
+    await enterText('tried-resistance-input', '10');
+
+    expect(screen.getByText(/^75 mA exceeds this LED’s 30 mA maximum/)).toBeOnTheScreen();
   });
 
   it('warns when a tried value overloads the pin', async () => {

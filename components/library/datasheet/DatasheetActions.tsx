@@ -54,10 +54,10 @@ function GraphButton({ led }: { led: Led }): ReactNode {
   const colors = useTheme();
   const router = useRouter();
   const { fontScale } = useWindowDimensions();
-  const hasRoomForTitle = useContentWidth() >= MIN_TWO_TITLE_WIDTH * fontScale;
+  const isTitleVisible = useContentWidth() >= MIN_TWO_TITLE_WIDTH * fontScale;
   const openGraph = (): void => router.navigate({ pathname: '/graphs', params: { ledRef: led.id } });
 
-  if (hasRoomForTitle) return <Button title={GRAPH_TITLE} variant="secondary" onPress={openGraph} />;
+  if (isTitleVisible) return <Button title={GRAPH_TITLE} variant="secondary" onPress={openGraph} />;
   return (
     <IconButton
       label={GRAPH_TITLE}

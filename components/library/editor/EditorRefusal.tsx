@@ -6,7 +6,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useGoBack } from '@/hooks/useGoBack';
 
-/** Replaces the form when its result could not be stored, so that the user types nothing in vain. */
+/** Replaces the form when its result could not be stored. */
 export function EditorRefusal({ title, message }: { title: string; message: string }): ReactNode {
   const goBack = useGoBack();
   return (

@@ -37,7 +37,7 @@ export function LedEditor({ sourceLed, isDeleted }: LedEditorProps): ReactNode {
   const form = useLedForm(sourceLed);
   const { previewLed, hasUnsavedChanges, isSaved } = form;
   const inputsByField = useRef(new Map<string, FocusableInput | null>());
-  const hasRoom = useAppSelector((state) => canStoreCustomLed(state.customLeds.items, previewLed.id));
+  const hasCapacity = useAppSelector((state) => canStoreCustomLed(state.customLeds.items, previewLed.id));
   const canWrite = useAppSelector((state) => isWritable(selectReadStatus(state, 'customLeds')));
 
   function closeEditor(): void {
@@ -59,7 +59,7 @@ export function LedEditor({ sourceLed, isDeleted }: LedEditorProps): ReactNode {
     inputsByField.current.set(field, input);
   };
 
-  if (!hasRoom) {
+  if (!hasCapacity) {
     return (
       <EditorRefusal
         title="My LEDs is full"
@@ -71,6 +71,7 @@ export function LedEditor({ sourceLed, isDeleted }: LedEditorProps): ReactNode {
     <Screen
       hasBottomInset
       hasKeyboardToolbar
+      toolbarSummary={{ text: Object.values(form.errors)[0] ?? '', isError: true }}
       header={
         <StackHeader title={getTitle(sourceLed)} isModal>
           <Button

@@ -11,7 +11,7 @@ import { protectUnitSpaces } from '@/utils/protectUnitSpaces';
 
 import { PickableThumbnail } from './PickableThumbnail';
 
-// Above this scale a trailing column would squeeze the name, so the figures move below it.
+// Above this scale a trailing column leaves too little width for the name, so the figures move below it.
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface LedRowProps {
