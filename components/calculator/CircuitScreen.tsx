@@ -22,6 +22,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { summarizeResult } from '@/models/calculator/describeResult';
 import type { Calculation } from '@/models/calculator/evaluateForm';
 import { listFieldErrors } from '@/models/calculator/listFieldErrors';
+import { listWarnings } from '@/models/calculator/listWarnings';
 import type { Design } from '@/models/design/designSchema';
 import { formatBuildNote } from '@/models/design/formatBuildNote';
 import { selectDesign } from '@/models/store/selectors';
@@ -47,9 +48,14 @@ export function CircuitScreen({ type, results: Results }: CircuitScreenProps): R
   const [hasShareFailed, setHasShareFailed] = useState(false);
 
   const isBuildable = calculation.circuit?.isBuildable ?? false;
+  const warnings = listWarnings(calculation);
   const summary = summarizeResult(calculation);
-  // Errors announce themselves through their Notice.
-  useAnnouncement(useIsFocused() && !summary.isError ? `Result: ${summary.text}` : null);
+  // Errors announce themselves. This announcement can interrupt that of a warning, so it repeats the titles.
+  useAnnouncement(
+    useIsFocused() && !summary.isError
+      ? [`Result: ${summary.text}`, ...warnings.map(({ title }) => title)].join('. ')
+      : null,
+  );
 
   function openSaveDialog(): void {
     Keyboard.dismiss();
@@ -72,7 +78,7 @@ export function CircuitScreen({ type, results: Results }: CircuitScreenProps): R
   return (
     <Screen
       hasKeyboardToolbar={calculationToSave === null}
-      toolbarSummary={summary}
+      toolbarSummary={{ ...summary, hasWarning: warnings.length > 0 }}
       header={
         <StackHeader title={CIRCUIT_LABELS[type].title}>
           <IconButton label="Share" icon={ShareIcon} disabled={!isBuildable} onPress={shareBuildNote} />
@@ -98,6 +104,9 @@ export function CircuitScreen({ type, results: Results }: CircuitScreenProps): R
         <OpenDesignBanner name={openDesign.name} onClose={() => setOptions({ designId: null })} />
       )}
       <InputCard resolvedForm={resolvedForm} errors={listFieldErrors(calculation)} />
+      {warnings.map((warning) => (
+        <Notice key={warning.title} testID="warning-notice" tone="warning" {...warning} />
+      ))}
       <Results calculation={calculation} />
       {calculationToSave && (
         <SaveDesignDialog

@@ -3,7 +3,6 @@ import { memo, type ReactNode } from 'react';
 import { BranchDetails } from '@/components/results/BranchDetails';
 import { BranchListCard } from '@/components/results/BranchListCard';
 import { ResultCard } from '@/components/results/ResultCard';
-import { WarningList } from '@/components/results/WarningList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Calculation } from '@/models/calculator/evaluateForm';
 
@@ -28,7 +27,6 @@ export const PlannerResults = memo(function PlannerResults({
   return (
     <>
       <LayoutCard calculation={calculation} layout={selectedLayout} />
-      <WarningList calculation={calculation} />
       <BranchListCard calculation={calculation} circuit={selectedLayout.circuit} />
       {layouts.length > 1 && <AlternativeLayouts layouts={layouts} selectedLayout={selectedLayout} />}
       <BranchDetails calculation={calculation} />

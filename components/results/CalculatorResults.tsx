@@ -9,7 +9,6 @@ import { BranchDetails } from './BranchDetails';
 import { BranchListCard } from './BranchListCard';
 import { ResultCard } from './ResultCard';
 import { createCircuitStats } from './resultStats';
-import { WarningList } from './WarningList';
 
 export const CalculatorResults = memo(function CalculatorResults({
   calculation,
@@ -21,14 +20,11 @@ export const CalculatorResults = memo(function CalculatorResults({
     <>
       <CircuitDiagram spec={buildDiagramSpec(calculation)} />
       {circuit && form.type === 'rgb' ? (
-        <>
-          <BranchListCard calculation={calculation} circuit={circuit}>
-            {circuit.solvedBranches.length > 0 && (
-              <StatGrid stats={Object.values(createCircuitStats(circuit))} />
-            )}
-          </BranchListCard>
-          <WarningList calculation={calculation} />
-        </>
+        <BranchListCard calculation={calculation} circuit={circuit}>
+          {circuit.solvedBranches.length > 0 && (
+            <StatGrid stats={Object.values(createCircuitStats(circuit))} />
+          )}
+        </BranchListCard>
       ) : (
         <ResultCard calculation={calculation} />
       )}

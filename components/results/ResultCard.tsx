@@ -10,7 +10,6 @@ import type { Calculation } from '@/models/calculator/evaluateForm';
 import { ResistorHeadline } from './ResistorHeadline';
 import { ResultHeading } from './ResultHeading';
 import { createCircuitStats, createExactStat, createLoadStats } from './resultStats';
-import { WarningList } from './WarningList';
 
 /** The result of a circuit with one branch, or the reason that it has none. */
 export function ResultCard({ calculation }: { calculation: Calculation }): ReactNode {
@@ -33,7 +32,6 @@ export function ResultCard({ calculation }: { calculation: Calculation }): React
         ) : (
           <Text variant="rowTitle">Fix the marked field to see the result.</Text>
         )}
-        <WarningList calculation={calculation} />
       </Card>
     );
   }
@@ -45,7 +43,6 @@ export function ResultCard({ calculation }: { calculation: Calculation }): React
       <CardSection>
         <ResultHeading title={describeResistorCount(branch, circuit)} type={form.type} eSeries={eSeries} />
         <ResistorHeadline ohms={branch.snappedOhms} ratingWatts={branch.load.ratingWatts} />
-        <WarningList calculation={calculation} />
       </CardSection>
       <Divider />
       <CardSection>

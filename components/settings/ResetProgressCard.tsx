@@ -29,7 +29,7 @@ export function ResetProgressCard(): ReactNode {
         <View accessible style={styles.text}>
           <Text variant="rowTitle">Reading progress</Text>
           <Text variant="detail" color="textSecondary">
-            {startedCount === 0 ? 'No lesson started' : `${formatCount(startedCount, 'lesson')} started`}
+            {isLoading ? 'Loading…' : `${formatCount(startedCount, 'lesson')} started`}
           </Text>
         </View>
         <Button

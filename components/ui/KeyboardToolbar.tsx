@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardController, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -8,12 +9,15 @@ import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Button } from './Button';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export interface ToolbarSummary {
   text: string;
   isError: boolean;
+  /** The warning itself may be behind the keyboard. */
+  hasWarning?: boolean;
 }
 
 /** Previous, next, a live summary and Done, above the open keyboard. The iOS decimal pad has no Done key. */
@@ -38,15 +42,18 @@ export function KeyboardToolbar({ summary }: { summary?: ToolbarSummary }): Reac
           icon={ChevronDown}
           onPress={() => KeyboardController.setFocusTo('next')}
         />
-        <Text
-          variant="bodyStrong"
-          color={summary?.isError ? 'danger' : 'textPrimary'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={styles.summary}
-        >
-          {summary?.text}
-        </Text>
+        <View style={styles.summary}>
+          {summary?.hasWarning && <Icon icon={TriangleAlert} size={18} color="warning" />}
+          <Text
+            variant="bodyStrong"
+            color={summary?.isError ? 'danger' : 'textPrimary'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.summaryText}
+          >
+            {summary?.text}
+          </Text>
+        </View>
         <Button title="Done" variant="link" onPress={() => void KeyboardController.dismiss()} />
       </View>
     </KeyboardStickyView>
@@ -62,5 +69,13 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.screen,
     borderTopWidth: 1,
   },
-  summary: { flex: 1, textAlign: 'center', paddingRight: SPACING.small },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingRight: SPACING.small,
+  },
+  summaryText: { flexShrink: 1, textAlign: 'center' },
 });

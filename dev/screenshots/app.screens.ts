@@ -25,6 +25,10 @@ for (const route of ['saved', 'settings', 'inventory']) {
 }
 
 captureState('keyboard-result', getDevUrl(DEV_EXPORTS.openKeyboard, '/calculator/single'));
+captureState(
+  'keyboard-warning',
+  getDevUrl(DEV_EXPORTS.openKeyboard, '/calculator/single?ledRef=5mm-red&ifMa=50'),
+);
 captureState('keyboard-error', getDevUrl(DEV_EXPORTS.openKeyboard, '/calculator/series?vs=5'));
 
 // The system draws the splash screen, so this composes it from the plugin's settings.

@@ -46,7 +46,7 @@ captureState('calculator-driver-required', '/calculator/single?vs=3.7&vf=2.9&ifM
 captureState('calculator-above-5w', '/calculator/single?vs=12&vf=3.2&ifMa=350');
 captureState('calculator-over-current', '/calculator/single?ledRef=5mm-red&ifMa=50');
 captureState('calculator-low-headroom', '/calculator/single?ledRef=5mm-blue&vs=3.3');
-captureState('calculator-shared-resistor', '/calculator/parallel?parallelMode=shared', scrollToDiagram);
+captureState('calculator-shared-resistor', '/calculator/parallel?parallelMode=shared');
 captureState('calculator-link-error', '/calculator/single?eSeries=E48&ledRef=unknown');
 
 captureState('supply-sheet', '/calculator/single', { prepare: (page) => tapButton(page, 'Supply presets') });
