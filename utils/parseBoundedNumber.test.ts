@@ -33,6 +33,6 @@ it.each([
   expect(parseBoundedNumber(text, CURRENT_MA_LIMITS).message).toContain(expectedMessage);
 });
 
-it('rejects a fractional count', () => {
-  expect(parseBoundedNumber('2.5', COUNT_LIMITS).message).toBe('Enter a whole number from 1 to 50.');
+it.each(['2.5', '1.000'])('rejects the count %s', (text) => {
+  expect(parseBoundedNumber(text, COUNT_LIMITS).message).toBe('Enter a whole number from 1 to 50.');
 });

@@ -16,7 +16,9 @@ export function parseBoundedNumber(text: string, limits: NumberLimits): ParseRes
   if (unit === 'mA' && value >= 0 && value < min) {
     return { isValid: false, message: `${rangeMessage} This field is in mA: for 0.02 A, type 20.` };
   }
-  if (value < min || value > max || (isInteger && !Number.isInteger(value))) {
+  // A count of `1.000` is a whole number, but was probably meant as 1000.
+  const isWholeNumber = Number.isInteger(value) && !text.includes('.000');
+  if (value < min || value > max || (isInteger && !isWholeNumber)) {
     return { isValid: false, message: rangeMessage };
   }
   return parsed;
