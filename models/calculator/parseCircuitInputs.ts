@@ -29,7 +29,7 @@ export function getTopology({ type, parallelMode, rgbConfig }: CalculatorForm): 
 export function parseCircuitInputs(form: CalculatorForm, eSeries: ESeries): ParsedInputs {
   const errors: FieldError[] = [];
 
-  // NaN never leaves this function: any error replaces the inputs.
+  // Returns NaN for an invalid field. The inputs are discarded when `errors` is not empty.
   function readField(field: FieldName): number {
     const parsed = parseField(field, form.texts[field]);
     if (parsed.isValid) return parsed.value;

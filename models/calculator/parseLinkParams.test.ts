@@ -8,7 +8,7 @@ import { LED_CATALOG } from '@/models/led/catalog';
 
 import { summarizeResult } from './describeResult';
 import { evaluateExample } from './evaluateExample';
-import { parseLinkParams } from './parseLinkParams';
+import { LINK_PARAM_NAMES, parseLinkParams } from './parseLinkParams';
 
 it('reports an invalid number under its field', () => {
   expect(evaluateExample('single', { vs: '1e3' }).parseErrors).toMatchObject([{ field: 'supplyVolts' }]);
@@ -45,19 +45,7 @@ it.each(LED_CATALOG.filter(({ strip }) => strip).map(({ id }) => id))(
 );
 
 it('never produces NaN for arbitrary parameters', () => {
-  const name = constantFrom(
-    'vs',
-    'vf',
-    'ifMa',
-    'n',
-    'm',
-    'ledCount',
-    'channels',
-    'parallelMode',
-    'eSeries',
-    'supplyPreset',
-    'ledRef',
-  );
+  const name = constantFrom(...LINK_PARAM_NAMES);
   const text = oneof(
     string({ unit: 'binary' }),
     string({ unit: constantFrom(...'01239.,-e '), maxLength: 3 }),

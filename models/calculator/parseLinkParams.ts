@@ -11,7 +11,7 @@ import { parseJson } from '@/utils/schemas';
 import { applyExternalInputs } from './applyExternalInputs';
 import { createExampleForm, startFormWithLed, type CalculatorForm } from './calculatorForm';
 
-const LINK_PARAM_NAMES = [
+export const LINK_PARAM_NAMES = [
   'vs',
   'vf',
   'ifMa',
