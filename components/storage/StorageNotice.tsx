@@ -7,7 +7,7 @@ import type { StorageKey } from '@/constants/storageKeys';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { describeStorageProblem } from '@/models/persistence/describeStorageProblem';
 import { saveStoredState } from '@/models/store/saveStoredState';
-import { selectReadStatus } from '@/models/store/selectors';
+import { selectHasFailedRead, selectReadStatus } from '@/models/store/selectors';
 
 /** Reports a failed read or write of `storageKey`, with Retry for a write. Renders nothing otherwise. */
 export function StorageNotice({
@@ -20,12 +20,13 @@ export function StorageNotice({
   const dispatch = useAppDispatch();
   const read = useAppSelector((state) => selectReadStatus(state, storageKey));
   const write = useAppSelector((state) => state.storageStatus[storageKey].write);
-  const problem = describeStorageProblem(storageKey, { read, write });
+  const hasFailedRead = useAppSelector(selectHasFailedRead);
+  const problem = describeStorageProblem(storageKey, { read, write }, hasFailedRead);
   if (problem === null) return null;
 
   return (
-    <Notice {...problem} style={style}>
-      {write === 'failed' && (
+    <Notice tone={problem.tone} title={problem.title} message={problem.message} style={style}>
+      {problem.canRetry && (
         <Button
           title="Retry"
           icon={RotateCw}

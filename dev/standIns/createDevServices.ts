@@ -1,13 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import type { Services } from '@/hooks/useServices';
+import { deviceStorage, type Services } from '@/hooks/useServices';
 import type { KeyValueStorage } from '@/models/persistence/keyValueStorage';
 
 import { AD_STAND_INS } from './adSlots';
 import { createMemoryStorage } from './memoryStorage';
 
 const STORAGE_STAND_INS: Record<string, KeyValueStorage> = {
-  device: AsyncStorage,
+  device: deviceStorage,
   memory: createMemoryStorage(),
   slow: createMemoryStorage({}, { readDelayMs: 10_000 }),
   'failing-reads': createMemoryStorage({}, { shouldRejectRead: () => true }),

@@ -13,11 +13,14 @@ interface StorageProblem {
   tone: 'warning' | 'danger';
   title: string;
   message: string;
+  canRetry?: boolean;
 }
 
+/** `hasFailedRead` covers all keys: on iOS one failed read blocks the writes of the others. */
 export function describeStorageProblem(
   key: StorageKey,
   { read, write }: StorageStatus,
+  hasFailedRead: boolean,
 ): StorageProblem | null {
   const dataName = DATA_NAMES[key];
   if (read === 'failed') {
@@ -35,8 +38,16 @@ export function describeStorageProblem(
         'A newer version of Ohmlight saved this data. Nothing has been erased. Update the app to open it.',
     };
   }
+  if (write === 'failed' && hasFailedRead) {
+    return {
+      tone: 'danger',
+      title: 'Could not save',
+      message: 'Some of your other data could not be loaded. Restart the app, then make this change again.',
+    };
+  }
   if (write === 'failed') {
     return {
+      canRetry: true,
       tone: 'danger',
       title: 'Could not save',
       message: 'Your changes last only until the app closes. Free some space on this device, then retry.',

@@ -46,3 +46,7 @@ export function selectDanglingLedIds(state: RootState): string[] {
   const referencedIds = new Set(state.designs.items.flatMap(({ ledRef }) => ledRef ?? []));
   return [...referencedIds].filter((ledId) => selectLed(state, ledId) === null);
 }
+
+export function selectHasFailedRead(state: RootState): boolean {
+  return Object.values(state.storageStatus).some(({ read }) => read === 'failed');
+}

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemoryStorage } from '@/dev/standIns/memoryStorage';
+import { blockWritesAfterFailedRead } from '@/models/persistence/blockWritesAfterFailedRead';
+import { createManifestStorage } from '@/tests/helpers/createManifestStorage';
 import { createDesignFixture, encodeItems, readStoredItems } from '@/tests/helpers/fixtures';
-import { advanceTime, openTab, pressButton, renderApp } from '@/tests/helpers/renderApp';
+import { advanceTime, openLink, openTab, pressButton, renderApp } from '@/tests/helpers/renderApp';
 import { saveDesignAs } from '@/tests/helpers/saveDesignAs';
 
 function renderWithFaults(url, faults) {
@@ -74,5 +76,31 @@ describe('a rejected write', () => {
     await pressButton('Retry');
 
     expect(screen.getByTestId('saved-notice')).toBeOnTheScreen();
+  });
+});
+
+describe('a rejected read of designs on iOS', () => {
+  const storedText = encodeItems([createDesignFixture()]);
+
+  // Opening a calculator writes `lastCalculator` to the settings key.
+  async function openCalculator() {
+    const storedValues = new Map([['designs', storedText]]);
+    const storage = blockWritesAfterFailedRead(createManifestStorage(storedValues, 'designs'));
+    await renderApp('/calculator/single', { storage });
+    return storedValues;
+  }
+
+  it('keeps the designs when another key changes', async () => {
+    const storedValues = await openCalculator();
+
+    expect(storedValues.get('designs')).toBe(storedText);
+  });
+
+  it('makes the screen of the other key ask for a restart instead of Retry', async () => {
+    await openCalculator();
+    await openLink('/settings');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Could not save.*Restart the app/);
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 });
